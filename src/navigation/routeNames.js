@@ -1,0 +1,43 @@
+export const ROUTES = {
+  ONBOARDING: 'Onboarding',
+  TABS: 'Tabs',
+  SETTINGS: 'Settings',
+
+  PROFILER: 'Profiler',
+  POSITION_PROFILE: 'PositionProfile',
+  FACET_EDITOR: 'FacetEditor',
+  REASSIGN_PEOPLE: 'ReassignPeople',
+
+  EVALUATOR: 'Evaluator',
+  PERSON_FORM: 'PersonForm',
+  RATING: 'Rating',
+  EVALUATION_HISTORY: 'EvaluationHistory',
+  EVALUATION_RESULT: 'EvaluationResult',
+  RANKING: 'Ranking',
+  COMPARE: 'Compare',
+
+  SHARE: 'Share',
+  EXPORT: 'Export',
+  IMPORT: 'Import',
+  PASTE_NAMES: 'PasteNames',
+  ROSTER_IMPORT: 'RosterImport',
+  JSON_IMPORT: 'JsonImport',
+  BACKUP: 'Backup',
+
+  SIGN_IN: 'SignIn',
+  CODE_ENTRY: 'CodeEntry',
+  DISPLAY_NAME: 'DisplayName',
+  ACCOUNT: 'Account',
+  WORKSPACE_CHOOSER: 'WorkspaceChooser',
+  CREATE_WORKSPACE: 'CreateWorkspace',
+  JOIN_WORKSPACE: 'JoinWorkspace',
+  WORKSPACE_DETAILS: 'WorkspaceDetails',
+  MEMBERS: 'Members',
+  PULL_STANDARDS: 'PullStandards',
+  PUBLISH_STANDARDS: 'PublishStandards',
+  SUBMIT_EVALUATIONS: 'SubmitEvaluations',
+
+  SUMMARY_REPORT: 'SummaryReport',
+  LOCAL_SUMMARY: 'LocalSummary',
+  PERSON_REPORT: 'PersonReport',
+};

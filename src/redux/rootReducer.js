@@ -1,0 +1,35 @@
+import {connectionSlice} from './slices/connectionSlice';
+import {deviceSlice} from './slices/deviceSlice';
+import {evaluationsSlice} from './slices/evaluationsSlice';
+import {facetsSlice} from './slices/facetsSlice';
+import {jsonImportSlice} from './slices/jsonImportSlice';
+import {peopleSlice} from './slices/peopleSlice';
+import {positionsSlice} from './slices/positionsSlice';
+import {rosterImportSlice} from './slices/rosterImportSlice';
+import {settingsSlice} from './slices/settingsSlice';
+import {standardsSlice} from './slices/standardsSlice';
+import {storageStatusSlice} from './slices/storageStatusSlice';
+import {syncQueueSlice} from './slices/syncQueueSlice';
+
+const SLICES = [
+  facetsSlice,
+  positionsSlice,
+  peopleSlice,
+  evaluationsSlice,
+  settingsSlice,
+  deviceSlice,
+  storageStatusSlice,
+  connectionSlice,
+  standardsSlice,
+  syncQueueSlice,
+  rosterImportSlice,
+  jsonImportSlice,
+];
+
+/**
+ * Every slice reduces the whole state, because the rules span collections: deleting a position depends on
+ * `people`, and editing an evaluation on `syncQueue`. A reducer refuses an action by leaving `state` unchanged.
+ */
+export function reduceRootState(state, action) {
+  return SLICES.reduce((nextState, slice) => slice.reducer(nextState, action), state);
+}

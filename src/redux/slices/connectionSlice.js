@@ -1,0 +1,8 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {INITIAL_STATE} from '../initialState';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: INITIAL_STATE,
+  reducers: {},
+});
