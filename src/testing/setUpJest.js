@@ -1,0 +1,19 @@
+import {AppState, View} from 'react-native';
+
+const MEASURED_FRAME = {x: 0, y: 0, width: 320, height: 48};
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Hermes has no Intl.PluralRules, so on a phone i18next selects only the `_one` and `_other` forms.
+delete Intl.PluralRules;
+
+// The preset defines currentState as a mock function, where a phone has a string.
+AppState.currentState = 'active';
+
+// A dropdown opens only after measureInWindow calls back, which the preset's mock never does.
+View.prototype.measureInWindow = callback => {
+  callback(MEASURED_FRAME.x, MEASURED_FRAME.y, MEASURED_FRAME.width, MEASURED_FRAME.height);
+};
