@@ -1,0 +1,3 @@
+export function retryStorageWrite() {
+  return (_dispatch, _getState, {retryWrite}) => retryWrite();
+}

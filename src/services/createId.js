@@ -1,0 +1,5 @@
+import {v4 as generateUuid} from 'uuid';
+
+export function createId() {
+  return generateUuid();
+}
