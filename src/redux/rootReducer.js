@@ -29,6 +29,7 @@ const SLICES = [
 /**
  * Every slice reduces the whole state, because the rules span collections: deleting a position depends on
  * `people`, and editing an evaluation on `syncQueue`. A reducer refuses an action by leaving `state` unchanged.
+ * Reducers pass `original(state)` to memoized selectors, which avoids an Immer proxy per record.
  */
 export function reduceRootState(state, action) {
   return SLICES.reduce((nextState, slice) => slice.reducer(nextState, action), state);
