@@ -1,0 +1,120 @@
+import {COMMON_FACET_IDS} from '../catalog/commonFacets.js';
+import {isDraft} from '../evaluations.js';
+import {isLive} from '../records.js';
+import {createValidator} from '../schemas/createValidator.js';
+import * as schemas from '../schemas/phoneRecords.js';
+import {calculateScore, joinRatings} from '../score.js';
+import {FileError} from './FileError.js';
+import {FILE_COLLECTION_NAMES} from './jsonFormat.js';
+import {mapCollectionChunks} from './mapCollectionChunks.js';
+
+// Keeps an evaluation below the 2 MB that Android can read from one storage row.
+const MAX_RATING_COUNT = 500;
+
+const findFacetError = createValidator(schemas.facetSchema);
+const findPositionError = createValidator(schemas.positionSchema);
+const findPersonError = createValidator(schemas.personSchema);
+const findTombstoneError = createValidator(schemas.personTombstoneSchema);
+const findEvaluationError = createValidator(schemas.evaluationSchema);
+
+function assertRule(condition, code, record, rule) {
+  if (!condition) {
+    throw new FileError(code, `record ${JSON.stringify(record?.id)}: ${rule}`);
+  }
+}
+
+function assertSchema(record, findSchemaError) {
+  const error = findSchemaError(record);
+  assertRule(error === null, 'invalidRecord', record, error && `${error.instancePath} ${error.message}`);
+}
+
+function assertUniqueFacets(record, entries) {
+  const facetIds = new Set(entries.map(entry => entry.facetId));
+  assertRule(facetIds.size === entries.length, 'invalidRecord', record, 'facetId must not repeat');
+}
+
+/** A deleted `record` may refer to a deleted one. */
+function assertReference(record, referencedRecord, fieldName) {
+  const isValid = record.deleted ? referencedRecord !== undefined : isLive(referencedRecord);
+  assertRule(isValid, 'missingReference', record, `${fieldName} must refer to a record in the file`);
+}
+
+function validateFacet(facet) {
+  assertSchema(facet, findFacetError);
+  const isValid = COMMON_FACET_IDS.includes(facet.id) ? !facet.custom && !facet.deleted : facet.custom;
+  assertRule(isValid, 'invalidRecord', facet, 'a facet must be custom, or common and not deleted');
+}
+
+function validatePosition(position, {facets}) {
+  assertSchema(position, findPositionError);
+  assertUniqueFacets(position, position.profile);
+  position.profile.forEach(({facetId}) => assertReference(position, facets.get(facetId), 'facetId'));
+}
+
+function validatePerson(person, {positions}) {
+  if (person?.deleted === true) {
+    assertSchema(person, findTombstoneError);
+    return;
+  }
+  assertSchema(person, findPersonError);
+  assertReference(person, positions.get(person.positionId), 'positionId');
+}
+
+function hasCorrectScore(evaluation) {
+  if (isDraft(evaluation)) {
+    return evaluation.score === null && evaluation.profileSnapshot.length === 0;
+  }
+  const weightedRatings = joinRatings(evaluation.profileSnapshot, evaluation.ratings);
+  return (
+    evaluation.score !== null &&
+    weightedRatings.every(({value}) => value !== null) &&
+    evaluation.score === calculateScore(weightedRatings)
+  );
+}
+
+function validateEvaluation(evaluation, {facets, positions, people}) {
+  assertSchema(evaluation, findEvaluationError);
+  const {ratings, profileSnapshot, personId, positionId} = evaluation;
+  assertRule(
+    ratings.length <= MAX_RATING_COUNT,
+    'invalidRecord',
+    evaluation,
+    'ratings exceed MAX_RATING_COUNT',
+  );
+  assertUniqueFacets(evaluation, ratings);
+  assertUniqueFacets(evaluation, profileSnapshot);
+  assertReference(evaluation, people.get(personId), 'personId');
+  // A scored evaluation names its facets in profileSnapshot, so only a draft needs their records.
+  const hasFacets = !isDraft(evaluation) || ratings.every(({facetId}) => facets.has(facetId));
+  assertRule(
+    hasFacets && positions.has(positionId),
+    'missingReference',
+    evaluation,
+    'positionId and facetId must be in the file',
+  );
+  assertRule(hasCorrectScore(evaluation), 'wrongScore', evaluation, 'score must follow from the ratings');
+}
+
+const VALIDATORS = {
+  facets: validateFacet,
+  positions: validatePosition,
+  people: validatePerson,
+  evaluations: validateEvaluation,
+};
+
+/** Rejects with a FileError at the first record with a wrong shape, a repeated id, a broken reference or a wrong score. */
+export async function validateFileRecords(file, reportProgress) {
+  const validRecords = Object.fromEntries(
+    FILE_COLLECTION_NAMES.map(collectionName => [collectionName, new Map()]),
+  );
+
+  function validateChunk(records, _chunkIndex, collectionName) {
+    for (const record of records) {
+      VALIDATORS[collectionName](record, validRecords);
+      assertRule(!validRecords[collectionName].has(record.id), 'duplicateId', record, 'id must be unique');
+      validRecords[collectionName].set(record.id, record);
+    }
+  }
+
+  await mapCollectionChunks(file, validateChunk, reportProgress);
+}

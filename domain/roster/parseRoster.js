@@ -1,0 +1,55 @@
+import {normalizeName} from '../names.js';
+import {isFilled} from './cellValues.js';
+import {proposeColumnMapping} from './proposeColumnMapping.js';
+import {readPeople} from './readPeople.js';
+import {readRosterTables} from './rosterTables.js';
+
+function getDataRows(rows, firstRowIndex) {
+  return rows
+    .map((cells, index) => ({rowNumber: index + 1, cells}))
+    .slice(firstRowIndex)
+    .filter(({cells}) => cells.some(isFilled));
+}
+
+/** Returns `{index, heading, sampleValue}` for each column that has a heading or a value. */
+function describeColumns(headerCells, dataRows) {
+  const sampleValues = headerCells.map(() => '');
+  for (const {cells} of dataRows) {
+    cells.forEach((cell, index) => {
+      sampleValues[index] ||= cell.trim();
+    });
+  }
+  return sampleValues
+    .map((sampleValue, index) => ({index, heading: normalizeName(headerCells[index] ?? ''), sampleValue}))
+    .filter(({heading, sampleValue}) => heading !== '' || sampleValue !== '');
+}
+
+/**
+ * Reads the people of `table`. The fields of `options.columnMapping` (a column index, or null for none) override the
+ * proposed ones. The user has to choose a column for each of the returned `unresolvedFields`.
+ */
+export function parseRosterTable(table, options = {}) {
+  const {hasHeader = table.hasHeader, defaultKind = 'employee', includesInactive = false} = options;
+  const headerCells = hasHeader ? table.rows[table.headerRowIndex] : [];
+  const dataRows = getDataRows(table.rows, hasHeader ? table.headerRowIndex + 1 : 0);
+  const columns = describeColumns(headerCells, dataRows);
+  const proposal = proposeColumnMapping(columns);
+  const columnMapping = {...proposal.columnMapping, ...options.columnMapping};
+  if (columnMapping.name === null) {
+    return {people: [], skippedRows: [], columns, columnMapping, unresolvedFields: ['name']};
+  }
+
+  // In text, a row longer than the header has an unquoted delimiter, which shifts its cells to the wrong columns.
+  const maxCellCount = hasHeader && table.sheetName === null ? headerCells.length : Infinity;
+  return {
+    ...readPeople(dataRows, {columnMapping, maxCellCount, defaultKind, includesInactive}),
+    columns,
+    columnMapping,
+    unresolvedFields: proposal.ambiguousFields.filter(field => options.columnMapping?.[field] === undefined),
+  };
+}
+
+/** Reads the people of a CSV, tab-separated or Excel file. Throws a FileError if `bytes` hold no roster. */
+export function parseRoster(bytes, columnMapping) {
+  return parseRosterTable(readRosterTables(bytes)[0], {columnMapping});
+}

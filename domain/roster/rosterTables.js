@@ -1,0 +1,50 @@
+// A table is `{sheetName, rows, headerRowIndex, hasHeader, isHeaderCertain}`. `sheetName` is null for text.
+import {detectFileFormat} from '../files/detectFileFormat.js';
+import {FileError} from '../files/FileError.js';
+import {assertByteCount} from '../files/fileLimits.js';
+import {MAX_ROSTER_FILE_BYTES} from '../limits.js';
+import {isFilled} from './cellValues.js';
+import {decodeText} from './decodeText.js';
+import {findHeader} from './findHeader.js';
+import {readDelimitedRows, splitLines} from './readDelimitedRows.js';
+import {readWorkbookSheets} from './readWorkbookSheets.js';
+
+function hasContent(rows) {
+  return rows.some(cells => cells.some(isFilled));
+}
+
+function createTables(sheets) {
+  const filledSheets = sheets.filter(({rows}) => hasContent(rows));
+  if (filledSheets.length === 0) {
+    throw new FileError('empty', 'roster has no non-blank cell');
+  }
+  const tables = filledSheets
+    .map(sheet => ({...sheet, ...findHeader(sheet.rows)}))
+    .filter(({rows, headerRowIndex, hasHeader}) => !hasHeader || hasContent(rows.slice(headerRowIndex + 1)));
+  if (tables.length === 0) {
+    throw new FileError('headerOnly', 'roster has no row below its header');
+  }
+  return [
+    ...tables.filter(table => table.isHeaderCertain),
+    ...tables.filter(table => !table.isHeaderCertain),
+  ];
+}
+
+/** Returns the tables of a roster file, those with a name heading first. Throws a FileError if it has none. */
+export function readRosterTables(bytes) {
+  assertByteCount(bytes.length, MAX_ROSTER_FILE_BYTES);
+  const fileFormat = detectFileFormat(bytes);
+  if (fileFormat === 'workbook') {
+    return createTables(readWorkbookSheets(bytes));
+  }
+  if (fileFormat === 'text') {
+    return createTables([{sheetName: null, rows: readDelimitedRows(decodeText(bytes))}]);
+  }
+  throw new FileError('unsupported', `fileFormat must be workbook or text, received ${fileFormat}`);
+}
+
+/** Reads one person per line. Only a tab, as in cells copied from a spreadsheet, separates columns. */
+export function readPastedTables(text) {
+  assertByteCount(text.length, MAX_ROSTER_FILE_BYTES);
+  return createTables([{sheetName: null, rows: splitLines(text).map(line => line.split('\t'))}]);
+}
