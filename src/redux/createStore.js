@@ -1,6 +1,9 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {createApiClient} from '../services/api/createApiClient';
+import {createRetryScheduler} from '../services/createRetryScheduler';
 import {createStateWriter} from '../services/storage/createStateWriter';
 import {createPersistenceMiddleware} from './middleware/createPersistenceMiddleware';
+import {createSyncMiddleware} from './middleware/createSyncMiddleware';
 import {reduceRootState} from './rootReducer';
 import {setWriteStatus} from './slices/storageStatusSlice';
 
@@ -13,17 +16,21 @@ export function createStore({platform, preloadedState, unreadableValues = new Ma
     onStatusChange: hasWriteFailed => store.dispatch(setWriteStatus(hasWriteFailed)),
   });
   const {waitForStorage, retryWrite} = stateWriter;
+  const apiClient = createApiClient(platform.settings);
+  const syncScheduler = createRetryScheduler();
 
   const store = configureStore({
     reducer: reduceRootState,
     preloadedState,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: {platform, waitForStorage, retryWrite}},
+        thunk: {extraArgument: {platform, apiClient, syncScheduler, waitForStorage, retryWrite}},
         // Both development checks traverse every record on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createPersistenceMiddleware(stateWriter)),
+      })
+        // In this order, an entry's write is scheduled before the queue waits for it.
+        .concat(createSyncMiddleware(syncScheduler), createPersistenceMiddleware(stateWriter)),
   });
   return store;
 }

@@ -22,7 +22,7 @@ export const INITIAL_STATE = {
 
   // Not persisted.
   device: {language: DEFAULT_LANGUAGE, isOnline: true},
-  session: {status: 'signedOut'},
+  session: {status: 'restoring'},
   storageStatus: {hasWriteFailed: false, unreadableRecordCount: 0},
-  syncStatus: {isSending: false, errorCode: null},
+  syncStatus: {errorCode: null, unappliedResultCount: 0},
 };
