@@ -22,12 +22,9 @@ function createNameRules(fieldNames) {
 }
 
 const RULES = [
-  {basis: 'id', getKey: person => person.id},
-  {basis: 'id', getKey: person => person.previousLocalId ?? null, getLocalKey: person => person.id},
-  {
-    basis: 'externalId',
-    getKey: ({externalIdKey, nameKey}) => externalIdKey && `${externalIdKey}\n${nameKey}`,
-  },
+  {isCertain: true, getKey: person => person.id},
+  {isCertain: true, getKey: person => person.previousLocalId ?? null, getLocalKey: person => person.id},
+  {isCertain: true, getKey: ({externalIdKey, nameKey}) => externalIdKey && `${externalIdKey}\n${nameKey}`},
   {basis: 'externalId', getKey: person => person.externalIdKey},
   // Among namesakes in one position, the closest are paired first.
   ...createNameRules(['nameKey', 'positionId', 'teamKey', 'kind']),
@@ -56,8 +53,8 @@ function getFirstNameKey(person) {
 /**
  * Matches `filePeople`, whose `positionId` is a local one, with the live people of `peopleById`. Returns
  * `localIds`, a Map from file id to local id, and the `uncertainMatches` that `samePersonChoices` (booleans by file
- * id) can overrule. A match by name is accepted by default. A match by employee number with another first name is
- * not, because two lists can number different people alike.
+ * id) can overrule. An uncertain match is accepted by default unless the first names differ, because two lists can
+ * give one employee number to different people.
  */
 export function matchPeople(filePeople, peopleById, samePersonChoices) {
   const matches = matchRecords(
@@ -68,17 +65,13 @@ export function matchPeople(filePeople, peopleById, samePersonChoices) {
   const localIds = new Map();
   const uncertainMatches = [];
   for (const filePerson of filePeople.filter(({id}) => matches.has(id))) {
-    const {
-      localId,
-      rule: {basis},
-    } = matches.get(filePerson.id);
+    const {localId, rule} = matches.get(filePerson.id);
     const localPerson = peopleById[localId];
-    const isCertain =
-      basis === 'id' ||
-      (basis === 'externalId' && getFirstNameKey(filePerson) === getFirstNameKey(localPerson));
-    const isSamePerson = isCertain || (samePersonChoices[filePerson.id] ?? basis === 'name');
-    if (!isCertain) {
-      uncertainMatches.push({filePerson, localPerson, basis, isSamePerson});
+    const isSamePerson =
+      rule.isCertain ||
+      (samePersonChoices[filePerson.id] ?? getFirstNameKey(filePerson) === getFirstNameKey(localPerson));
+    if (!rule.isCertain) {
+      uncertainMatches.push({filePerson, localPerson, basis: rule.basis, isSamePerson});
     }
     if (isSamePerson) {
       localIds.set(filePerson.id, localId);

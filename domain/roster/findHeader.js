@@ -35,5 +35,6 @@ export function findHeader(rows) {
   }
   const wideRowIndex = rows.findIndex(cells => cells.filter(isFilled).length > 1);
   const headerRowIndex = wideRowIndex === -1 ? rows.findIndex(cells => cells.some(isFilled)) : wideRowIndex;
-  return {headerRowIndex, hasHeader: countKnownHeadings(rows[headerRowIndex]) > 0, isHeaderCertain: false};
+  const headerCells = rows[headerRowIndex].filter(cell => parseKind(cell) === null);
+  return {headerRowIndex, hasHeader: countKnownHeadings(headerCells) > 0, isHeaderCertain: false};
 }
