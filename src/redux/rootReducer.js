@@ -2,10 +2,9 @@ import {connectionSlice} from './slices/connectionSlice';
 import {deviceSlice} from './slices/deviceSlice';
 import {evaluationsSlice} from './slices/evaluationsSlice';
 import {facetsSlice} from './slices/facetsSlice';
-import {jsonImportSlice} from './slices/jsonImportSlice';
+import {importSlice} from './slices/importSlice';
 import {peopleSlice} from './slices/peopleSlice';
 import {positionsSlice} from './slices/positionsSlice';
-import {rosterImportSlice} from './slices/rosterImportSlice';
 import {settingsSlice} from './slices/settingsSlice';
 import {standardsSlice} from './slices/standardsSlice';
 import {storageStatusSlice} from './slices/storageStatusSlice';
@@ -22,8 +21,7 @@ const SLICES = [
   connectionSlice,
   standardsSlice,
   syncQueueSlice,
-  rosterImportSlice,
-  jsonImportSlice,
+  importSlice,
 ];
 
 /**
