@@ -1,0 +1,34 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {SPACING} from '../../constants/sizes';
+import {Button} from '../buttons/Button';
+import {LinkButton} from '../buttons/LinkButton';
+import {Illustration} from '../illustrations/Illustration';
+import {Column} from '../layout/Column';
+import {CenteredMessage} from './CenteredMessage';
+
+/** Fills a screen or an empty list. `action` and `secondaryAction` are `{label, onPress}`. */
+export function EmptyState({illustration, title, message, action, secondaryAction}) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      <CenteredMessage graphic={<Illustration name={illustration} />} title={title} message={message} />
+      <Column gap="xs" align="center">
+        {action && <Button {...action} />}
+        {secondaryAction && <LinkButton {...secondaryAction} />}
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.lg,
+  },
+});

@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACING} from '../../constants/sizes';
+import {useStyles} from '../../hooks/useStyles';
+import {IconButton} from '../buttons/IconButton';
+import {AppText} from '../text/AppText';
+import {Caption} from '../text/Caption';
+import {HelpButton} from './HelpButton';
+
+/** `actions` is `[{icon, label, onPress}]`, where a falsy entry is skipped. Help always follows them. */
+export function Header({title, subtitle, actions = [], isRoot = false}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, isRoot && styles.rootHeader, {paddingTop: insets.top}]}>
+      {!isRoot && (
+        <IconButton
+          icon="chevron-left"
+          size={30}
+          color="textPrimary"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
+      )}
+      <View style={styles.titles}>
+        <AppText role="heading" variant={isRoot ? 'title' : 'subtitle'} numberOfLines={subtitle ? 1 : 2}>
+          {title}
+        </AppText>
+        {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+      </View>
+      {actions.filter(Boolean).map(action => (
+        <IconButton key={action.icon} {...action} />
+      ))}
+      <HelpButton />
+    </View>
+  );
+}
+
+function createStyles({colors, gutter}) {
+  return StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: SPACING.xs,
+      backgroundColor: colors.surface,
+    },
+    rootHeader: {paddingLeft: gutter},
+    titles: {flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: SPACING.xs},
+  });
+}

@@ -1,0 +1,6 @@
+import {useContext} from 'react';
+import {PlatformContext} from '../providers/PlatformProvider';
+
+export function usePlatform() {
+  return useContext(PlatformContext);
+}

@@ -1,0 +1,7 @@
+import {createContext} from 'react';
+
+export const PlatformContext = createContext(null);
+
+export function PlatformProvider({platform, children}) {
+  return <PlatformContext value={platform}>{children}</PlatformContext>;
+}

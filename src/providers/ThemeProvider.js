@@ -1,0 +1,35 @@
+import {createContext, useEffect, useMemo} from 'react';
+import {Appearance, StatusBar, useColorScheme, useWindowDimensions} from 'react-native';
+import {DARK_COLORS, LIGHT_COLORS} from '../constants/colors';
+import {SPACING} from '../constants/sizes';
+
+const GUTTER_WIDTH_RATIO = 0.04;
+/** Window width, in points per unit of font scale, below which side-by-side layouts are stacked. */
+const COMPACT_WIDTH = 350;
+
+export const ThemeContext = createContext(null);
+
+/** `appearance` is system, light or dark. */
+export function ThemeProvider({appearance, children}) {
+  const systemScheme = useColorScheme();
+  const {width, fontScale} = useWindowDimensions();
+  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  const gutter = Math.min(SPACING.xl, Math.max(SPACING.md, Math.round(width * GUTTER_WIDTH_RATIO)));
+  const isCompact = width / fontScale < COMPACT_WIDTH;
+  const theme = useMemo(
+    () => ({isDark, colors: isDark ? DARK_COLORS : LIGHT_COLORS, gutter, isCompact}),
+    [isDark, gutter, isCompact],
+  );
+
+  // Applies the override to native views too: the keyboard, the share sheet and the system bars.
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeContext>
+  );
+}

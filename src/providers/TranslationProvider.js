@@ -1,0 +1,8 @@
+import {useMemo} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {createI18n} from '../translations/createI18n';
+
+export function TranslationProvider({language, children}) {
+  const i18n = useMemo(() => createI18n(language), [language]);
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}
