@@ -128,16 +128,15 @@ CREATE TABLE erased_people (
   PRIMARY KEY (workspace_id, person_id)
 );
 
--- Serializes the erasure of a person with submits for that person, until the transaction ends.
-CREATE FUNCTION lock_person(workspace_id uuid, person_id text) RETURNS void LANGUAGE sql AS $$
-  SELECT pg_advisory_xact_lock(hashtext(workspace_id::text), hashtext(person_id))
-$$;
+-- Key of the advisory lock that submits for a person share, and that the person's erasure holds exclusively.
+CREATE FUNCTION get_person_lock_key(workspace_id uuid, person_id text) RETURNS bigint LANGUAGE sql IMMUTABLE
+  RETURN hashtextextended(workspace_id::text || person_id, 0);
 
 -- A condition in the INSERT itself would use the snapshot from before the lock wait, and so would miss an
 -- erasure that commits during the wait. Each statement of a trigger function takes a new snapshot.
 CREATE FUNCTION skip_erased_person() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM lock_person(NEW.workspace_id, NEW.person_id);
+  PERFORM pg_advisory_xact_lock_shared(get_person_lock_key(NEW.workspace_id, NEW.person_id));
   IF EXISTS (SELECT FROM erased_people WHERE workspace_id = NEW.workspace_id AND person_id = NEW.person_id) THEN
     RETURN NULL;
   END IF;

@@ -18,7 +18,7 @@ export function createErasureRepository({query, queryRow, queryRows}) {
     /** Deletes the person's evaluations and blocks new ones. Must run in a transaction. */
     async eraseEvaluations(workspaceId, personId) {
       const values = [workspaceId, personId];
-      await query('SELECT lock_person($1, $2)', values);
+      await query('SELECT pg_advisory_xact_lock(get_person_lock_key($1, $2))', values);
       await query('INSERT INTO erased_people VALUES ($1, $2) ON CONFLICT DO NOTHING', values);
       await query('DELETE FROM evaluations WHERE workspace_id = $1 AND person_id = $2', values);
     },
