@@ -1,5 +1,5 @@
 const INITIAL_RETRY_DELAY_MS = 2000;
-export const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /** Exponential backoff with equal jitter, so that phones do not retry in step after an outage. */
 function calculateRetryDelayMs(attemptCount, minDelayMs) {
