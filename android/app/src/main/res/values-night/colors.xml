@@ -1,0 +1,3 @@
+<resources>
+    <color name="canvas">#040B11</color>
+</resources>
