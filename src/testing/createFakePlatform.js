@@ -116,6 +116,7 @@ export function createFakePlatform({
     },
     locale: {getLanguageTags: () => languageTags, getDecimalSeparator: () => decimalSeparator},
     links: createFakeLinks(),
+    appearance: {setOverride: jest.fn()},
     DatePicker: FakeDatePicker,
     settings: {apiUrl, supportEmail: 'support@facetwise.example', websiteUrl: 'https://facetwise.example'},
     ...overrides,

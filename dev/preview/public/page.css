@@ -43,6 +43,16 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone grows a multiline field with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* A phone's scroll indicators take no width. */
+div {
+  scrollbar-width: none;
+}
+
 .date-picker {
   display: flex;
   justify-content: center;

@@ -15,6 +15,11 @@ async function openUrl(url) {
   window.open(url, '_blank', 'noopener');
 }
 
+function setOverride(appearanceSetting) {
+  document.documentElement.style.colorScheme =
+    appearanceSetting === 'system' ? 'light dark' : appearanceSetting;
+}
+
 export function createBrowserPlatform({apiUrl, phoneName}) {
   return {
     storage: createStorage(phoneName),
@@ -31,6 +36,7 @@ export function createBrowserPlatform({apiUrl, phoneName}) {
     },
     locale: {getLanguageTags: () => [...navigator.languages], getDecimalSeparator},
     links: {openUrl},
+    appearance: {setOverride},
     DatePicker,
     settings: {...appSettings, apiUrl},
   };
