@@ -2,6 +2,14 @@ export function sumBy(items, getValue) {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+/** Returns the first of `items` with the highest `getValue(item)`, or null if `items` is empty. */
+export function findMaxBy(items, getValue) {
+  return items.reduce(
+    (maxItem, item) => (maxItem === null || getValue(item) > getValue(maxItem) ? item : maxItem),
+    null,
+  );
+}
+
 /** Returns a Map from `getKey(item)` to the `items` with that key. Hermes has no built-in equivalent. */
 export function groupBy(items, getKey) {
   const groups = new Map();

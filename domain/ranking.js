@@ -1,4 +1,5 @@
 import {compareStrings} from './collections.js';
+import {isInDateRange} from './dates.js';
 
 /** Comparator for evaluations: by `date` descending, then by `createdAt` descending. */
 export function compareNewestFirst(first, second) {
@@ -33,4 +34,12 @@ export function pickLatestEvaluations(evaluations, getKey = evaluation => evalua
     }
   }
   return [...latestByKey.values()];
+}
+
+/** Filters scored `evaluations`, then ranks them. A null `kind` matches both kinds. */
+export function createRanking(evaluations, {kind, dateRange, isLatestOnly}) {
+  const matchingEvaluations = evaluations.filter(
+    ({personKind, date}) => (kind === null || personKind === kind) && isInDateRange(date, dateRange),
+  );
+  return rankEvaluations(isLatestOnly ? pickLatestEvaluations(matchingEvaluations) : matchingEvaluations);
 }

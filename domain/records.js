@@ -36,7 +36,7 @@ export function createDraft(fields) {
 
 /** Returns whether `record` exists and is not deleted. */
 export function isLive(record) {
-  return record !== undefined && !record.deleted;
+  return Boolean(record) && !record.deleted;
 }
 
 export function getLiveRecords(recordsById) {
