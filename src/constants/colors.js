@@ -67,3 +67,10 @@ export const DARK_COLORS = {
 export function getAccentName(index) {
   return ACCENT_NAMES[index % ACCENT_NAMES.length];
 }
+
+const SERIES_COLORS = ['primaryText', 'orange', 'green', 'purple', 'pink', 'yellow'];
+
+/** Returns the color of the series `index` in a chart that compares evaluations. */
+export function getSeriesColor(index) {
+  return SERIES_COLORS[index % SERIES_COLORS.length];
+}

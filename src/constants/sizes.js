@@ -1,4 +1,4 @@
-export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+export const SPACING = {none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 export const RADIUS = {chip: 6, control: 10, card: 12, sheet: 24, round: 999};
 
 export const MIN_TOUCH_SIZE = 44;

@@ -21,6 +21,7 @@ export const TEXT_VARIANTS = {
   bodyStrong: {fontFamily: NUNITO_BOLD, fontSize: 15, lineHeight: 22},
   caption: {fontFamily: NUNITO_REGULAR, fontSize: 13, lineHeight: 18},
   captionStrong: {fontFamily: NUNITO_BOLD, fontSize: 13, lineHeight: 18},
+  axis: {fontFamily: NUNITO_REGULAR, fontSize: 11, lineHeight: 16},
 };
 
 /** Has no `lineHeight`, which misaligns a single-line TextInput on iOS. */

@@ -1,15 +1,14 @@
 import {ListRow} from '../lists/ListRow';
-import {Icon} from '../text/Icon';
+import {CheckboxIcon} from './CheckboxIcon';
 
 /** A ListRow that toggles `isChecked`. */
 export function CheckboxRow({isChecked, isDisabled = false, onChange, ...rowProps}) {
-  const color = isChecked && !isDisabled ? 'primaryText' : 'textSecondary';
   return (
     <ListRow
       role="checkbox"
       aria-checked={isChecked}
       disabled={isDisabled}
-      leading={<Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={color} />}
+      leading={<CheckboxIcon isChecked={isChecked} isDisabled={isDisabled} />}
       onPress={() => onChange(!isChecked)}
       {...rowProps}
     />

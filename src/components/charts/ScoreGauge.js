@@ -1,0 +1,53 @@
+import {MAX_RATING} from '@facetwise/domain/limits.js';
+import {useTranslation} from 'react-i18next';
+import {Animated, StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {useEntranceAnimation} from '../../hooks/useEntranceAnimation';
+import {useTheme} from '../../hooks/useTheme';
+import {Caption} from '../text/Caption';
+import {ScoreText} from '../text/ScoreText';
+
+const RADIUS = 100;
+const STROKE_WIDTH = 16;
+const CENTER = RADIUS + STROKE_WIDTH / 2;
+
+/** An arc from the left end of the half circle over `fraction` of its length. */
+function Arc({fraction, color}) {
+  const {colors} = useTheme();
+  const endX = CENTER - RADIUS * Math.cos(Math.PI * fraction);
+  const endY = CENTER - RADIUS * Math.sin(Math.PI * fraction);
+  return (
+    <Path
+      d={`M${CENTER - RADIUS} ${CENTER}A${RADIUS} ${RADIUS} 0 0 1 ${endX} ${endY}`}
+      fill="none"
+      stroke={colors[color]}
+      strokeWidth={STROKE_WIDTH}
+      strokeLinecap="round"
+    />
+  );
+}
+
+const AnimatedArc = Animated.createAnimatedComponent(Arc);
+
+export function ScoreGauge({score}) {
+  const {t} = useTranslation();
+  const progress = useEntranceAnimation({durationMs: 700, useNativeDriver: false});
+  const fraction = progress.interpolate({inputRange: [0, 1], outputRange: [0, score / MAX_RATING]});
+  return (
+    <View accessible style={styles.gauge}>
+      <Svg width={2 * CENTER} height={CENTER + STROKE_WIDTH / 2}>
+        <Arc fraction={1} color="track" />
+        <AnimatedArc fraction={fraction} color="primaryText" />
+      </Svg>
+      <View style={styles.texts}>
+        <ScoreText variant="display" score={score} maxFontSizeMultiplier={1} />
+        <Caption maxFontSizeMultiplier={1}>{t('results.result.outOf')}</Caption>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: {alignSelf: 'center'},
+  texts: {position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center'},
+});

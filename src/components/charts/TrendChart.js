@@ -1,0 +1,100 @@
+import {MAX_RATING} from '@facetwise/domain/limits.js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+// The package's root module requires a gradient library.
+import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
+import {TEXT_VARIANTS} from '../../constants/typography';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useTheme} from '../../hooks/useTheme';
+import {Caption} from '../text/Caption';
+
+const PLOT_HEIGHT = 110;
+const Y_AXIS_WIDTH = 32;
+const Y_AXIS_STEP = 25;
+const MAX_AXIS_MINIMUM = 50;
+
+/** A line through `points` (`[{label, score}]`, oldest first). */
+export function TrendChart({points}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {formatScore} = useFormatters();
+  const [width, setWidth] = useState(0);
+  const plotWidth = width - Y_AXIS_WIDTH;
+  const spacing = plotWidth / points.length;
+  const lowestScore = Math.min(...points.map(point => point.score));
+  const axisMinimum = Math.min(MAX_AXIS_MINIMUM, Math.floor(lowestScore / Y_AXIS_STEP) * Y_AXIS_STEP);
+  const scoresText = points.map(({label, score}) => `${label}: ${formatScore(score)}`).join('; ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('results.history.trend', {scores: scoresText})}
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+    >
+      <View aria-hidden style={styles.plot}>
+        {width > 0 && (
+          <LineChart
+            // The chart computes its paths on mount.
+            key={`${width} ${scoresText}`}
+            data={points.map(({score}) => ({value: score, dataPointText: formatScore(score)}))}
+            width={plotWidth}
+            height={PLOT_HEIGHT}
+            overflowTop={12}
+            spacing={spacing}
+            initialSpacing={spacing / 2}
+            endSpacing={0}
+            disableScroll
+            yAxisOffset={axisMinimum}
+            maxValue={MAX_RATING - axisMinimum}
+            stepValue={Y_AXIS_STEP}
+            noOfSections={(MAX_RATING - axisMinimum) / Y_AXIS_STEP}
+            showFractionalValues={false}
+            roundToDigits={0}
+            yAxisLabelWidth={Y_AXIS_WIDTH}
+            yAxisThickness={0}
+            yAxisTextStyle={[TEXT_VARIANTS.axis, {color: colors.textSecondary}]}
+            xAxisColor={colors.border}
+            rulesType="solid"
+            rulesColor={colors.border}
+            color={colors.primaryText}
+            thickness={2.5}
+            dataPointsColor={colors.primaryText}
+            dataPointsRadius={4.5}
+            textColor={colors.textPrimary}
+            textFontSize={TEXT_VARIANTS.chip.fontSize}
+            textFontFamily={TEXT_VARIANTS.chip.fontFamily}
+            textShiftX={-10}
+            textShiftY={-8}
+            areaChart
+            startFillColor={colors.primaryText}
+            endFillColor={colors.primaryText}
+            startOpacity={0.2}
+            endOpacity={0.04}
+          />
+        )}
+      </View>
+      <View aria-hidden style={styles.labels}>
+        {points.map(({label}, index) => (
+          <Caption
+            key={index}
+            variant="axis"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
+            {label}
+          </Caption>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: {height: PLOT_HEIGHT + 30, pointerEvents: 'none'},
+  labels: {flexDirection: 'row', paddingLeft: Y_AXIS_WIDTH},
+  label: {flex: 1},
+});

@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {EmptyState} from '../../../components/feedback/EmptyState';
+import {useProfileChooser} from '../../../hooks/useProfileChooser';
+import {ROUTES} from '../../../navigation/routeNames';
+import {selectProfiledPositions} from '../../../redux/selectors/positionSelectors';
+
+export function NoPeopleState() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hasProfile = useSelector(selectProfiledPositions).length > 0;
+  const choosePositionToProfile = useProfileChooser();
+  const nextStep = hasProfile
+    ? {
+        message: t('evaluator.people.emptyMessage'),
+        action: {label: t('evaluator.people.add'), onPress: () => navigation.navigate(ROUTES.PERSON_FORM)},
+      }
+    : {
+        message: t('evaluator.people.noProfileMessage'),
+        action: {label: t('profiler.positions.profileOne'), onPress: choosePositionToProfile},
+      };
+  return (
+    <EmptyState
+      illustration="people"
+      title={t('evaluator.people.emptyTitle')}
+      secondaryAction={{
+        label: t('evaluator.people.import'),
+        onPress: () => navigation.navigate(ROUTES.IMPORT),
+      }}
+      {...nextStep}
+    />
+  );
+}
