@@ -1,4 +1,6 @@
 // Each function takes `{csvFormat, reportProgress}` as `options` and resolves to the file's text chunks.
+import {translateFacetName} from '../catalog/translateRecords.js';
+import {isDraft} from '../evaluations.js';
 import {calculateShare, calculateTotalWeight, joinRatings} from '../score.js';
 import {serializeCsv} from './serializeCsv.js';
 
@@ -47,20 +49,23 @@ function getRatingRows(apiEvaluation) {
   }));
 }
 
-function addFacetNames(profile, facets) {
-  return profile.map(entry => ({...entry, facetName: facets[entry.facetId].name}));
-}
-
-/** `evaluations` is an array of phone records; `people`, `positions` and `facets` are indexed by id. */
-export function createEvaluationCsv({evaluations, people, positions, facets}, options) {
+/**
+ * `evaluations` is an array of phone records; `people`, `positions` and `facets` are indexed by id. Common facets are
+ * named in `language`.
+ */
+export function createEvaluationCsv({evaluations, people, positions, facets, language}, options) {
   function getRows(evaluation) {
-    const position = positions[evaluation.positionId];
+    const {title, profile} = positions[evaluation.positionId];
     return getRatingRows({
       ...evaluation,
       personName: people[evaluation.personId].name,
-      positionTitle: position.title,
-      profileSnapshot:
-        evaluation.status === 'draft' ? addFacetNames(position.profile, facets) : evaluation.profileSnapshot,
+      positionTitle: title,
+      profileSnapshot: isDraft(evaluation)
+        ? profile.map(entry => ({...entry, facetName: facets[entry.facetId].name}))
+        : evaluation.profileSnapshot.map(entry => ({
+            ...entry,
+            facetName: translateFacetName(entry, language),
+          })),
     });
   }
   return serializeCsv({columns: EVALUATION_COLUMNS, items: evaluations, getRows}, options);

@@ -16,8 +16,17 @@ function splitLines(textChunks) {
   return textChunks.join('').split('\r\n').slice(0, -1);
 }
 
-async function createEvaluationLines(evaluations, {position = buildPosition(), ...options} = {}) {
-  const records = {evaluations, facets, people: indexById([buildPerson()]), positions: indexById([position])};
+async function createEvaluationLines(
+  evaluations,
+  {position = buildPosition(), language = 'en', ...options} = {},
+) {
+  const records = {
+    evaluations,
+    facets,
+    language,
+    people: indexById([buildPerson()]),
+    positions: indexById([position]),
+  };
   return splitLines(await createEvaluationCsv(records, {...COMMA_OPTIONS, ...options}));
 }
 
@@ -52,6 +61,11 @@ describe('createEvaluationCsv', () => {
   it('writes semicolons and decimal commas in a decimal-comma region', async () => {
     const lines = await createEvaluationLines([buildEvaluation()], {csvFormat: getDefaultCsvFormat(',')});
     assert.equal(lines[1], '"Ana Ribeiro";"employee";"Barista";"2026-12-14";"Q4 2026";"Teamwork";8;90;76,0');
+  });
+
+  it("names common facets in the app's language", async () => {
+    const lines = await createEvaluationLines([buildEvaluation()], {language: 'pt'});
+    assert.match(lines[2], /"Criatividade"/);
   });
 
   it('writes the frozen weights after the profile has changed', async () => {

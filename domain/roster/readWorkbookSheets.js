@@ -1,8 +1,9 @@
 import {read} from '@e965/xlsx';
+import {unzipSync, zipSync} from 'fflate/browser';
 import {FileError} from '../files/FileError.js';
+import {BYTES_PER_MEGABYTE} from '../limits.js';
 
-// `nodim` ignores the range that a sheet declares, which exporters get wrong.
-const READ_OPTIONS = {type: 'array', dense: true, nodim: true, cellFormula: false, cellHTML: false};
+const MAX_UNCOMPRESSED_MEGABYTES = 100;
 
 /** Returns the text that Excel shows, such as `007`, except that a long number keeps all of its digits. */
 function getCellText(cell) {
@@ -28,11 +29,28 @@ function readRows(sheet) {
   return rows;
 }
 
+/** Returns the archive without compression. SheetJS's own decompressor never returns on some damaged input. */
+function decompressArchive(bytes) {
+  let totalByteCount = 0;
+  function acceptEntry({originalSize}) {
+    totalByteCount += originalSize;
+    if (totalByteCount > MAX_UNCOMPRESSED_MEGABYTES * BYTES_PER_MEGABYTE) {
+      const message = `workbook expands to over ${MAX_UNCOMPRESSED_MEGABYTES} MB`;
+      throw new FileError('workbookTooLarge', message, {limit: MAX_UNCOMPRESSED_MEGABYTES});
+    }
+    return true;
+  }
+  return zipSync(unzipSync(bytes, {filter: acceptEntry}), {level: 0});
+}
+
 function readWorkbook(bytes) {
   try {
-    return read(bytes, {...READ_OPTIONS});
+    // `nodim` ignores the range that a sheet declares, which exporters get wrong.
+    return read(decompressArchive(bytes), {type: 'array', dense: true, nodim: true, cellHTML: false});
   } catch (error) {
-    throw new FileError('unreadableWorkbook', `bytes are not a readable workbook: ${error.message}`);
+    throw error instanceof FileError
+      ? error
+      : new FileError('unreadableWorkbook', `bytes are not a readable workbook: ${error.message}`);
   }
 }
 

@@ -40,7 +40,8 @@ export function readRosterTables(bytes) {
   if (fileFormat === 'text') {
     return createTables([{sheetName: null, rows: readDelimitedRows(decodeText(bytes))}]);
   }
-  throw new FileError('unsupported', `fileFormat must be workbook or text, received ${fileFormat}`);
+  const code = fileFormat === 'legacyWorkbook' ? 'legacyWorkbook' : 'unsupported';
+  throw new FileError(code, `fileFormat must be workbook or text, received ${fileFormat}`);
 }
 
 /** Reads one person per line. Only a tab, as in cells copied from a spreadsheet, separates columns. */
