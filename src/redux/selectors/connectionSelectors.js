@@ -11,9 +11,8 @@ export function selectIsCompiler(state) {
   return state.connection.workspace?.role === 'compiler';
 }
 
-/** Returns restoring, signedIn, signedOut or expired. */
-export function selectSessionStatus(state) {
-  return state.session.status;
+export function selectHasSessionExpired(state) {
+  return state.session.status === 'expired';
 }
 
 export function selectIsSignedIn(state) {

@@ -1,11 +1,11 @@
-import {isLive} from '@facetwise/domain/records.js';
+import {isLive, isProfiled} from '@facetwise/domain/records.js';
 import {findNamesakes} from '@facetwise/domain/standards/findNamesakes.js';
 import {findUsedIds} from '@facetwise/domain/standards/findUsedIds.js';
 import {listUnpublishedChanges} from '@facetwise/domain/standards/publishing.js';
 import {countItems, isStandard, mapCollections} from '@facetwise/domain/standards/standardItems.js';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectPeopleById} from './personSelectors';
-import {selectPositionsById} from './positionSelectors';
+import {selectPositions, selectPositionsById} from './positionSelectors';
 
 /** `{positions, facets, people}` by id, with the position titles that the user sees. */
 export const selectPublishableRecords = createSelector(
@@ -13,11 +13,15 @@ export const selectPublishableRecords = createSelector(
   (positions, facets, people) => ({positions, facets, people}),
 );
 
-export function selectHasStandards(state) {
-  return Object.values(selectPublishableRecords(state)).some(records =>
-    Object.values(records).some(isStandard),
-  );
-}
+export const selectHasStandards = createSelector([selectPublishableRecords], collections =>
+  Object.values(collections).some(records => Object.values(records).some(isStandard)),
+);
+
+/** Live positions by title, with the profiled ones first. */
+export const selectPositionsByReadiness = createSelector([selectPositions], positions => [
+  ...positions.filter(isProfiled),
+  ...positions.filter(position => !isProfiled(position)),
+]);
 
 export const selectUnpublishedChanges = createSelector([selectPublishableRecords], records =>
   mapCollections(name => listUnpublishedChanges(records[name])),
@@ -32,14 +36,28 @@ export function selectLastPullResult(state) {
   return state.connection.lastPullResult;
 }
 
+function createPullRecordSelector(idListName, isStillRelevant) {
+  return createSelector([selectLastPullResult, selectPublishableRecords], (pullResult, records) =>
+    mapCollections(name =>
+      (pullResult?.changes[name][idListName] ?? []).map(id => records[name][id]).filter(isStillRelevant),
+    ),
+  );
+}
+
+/** By collection, the unpublished changes to items that another compiler also changed. */
+export const selectConflictingRecords = createPullRecordSelector(
+  'conflictIds',
+  record => record?.hasUnpublishedChanges,
+);
+
+export const selectRenamedRecords = createPullRecordSelector('renamedIds', isLive);
+
 /** The local positions that the latest pull renamed and that have no person or evaluation. */
 export const selectUnusedRenamedPositions = createSelector(
-  [selectLastPullResult, selectPositionsById, selectPeopleById, state => state.evaluations],
-  (pullResult, positions, people, evaluations) => {
+  [selectRenamedRecords, selectPeopleById, state => state.evaluations],
+  ({positions}, people, evaluations) => {
     const usedIds = findUsedIds('positions', {people, evaluations});
-    return (pullResult?.changes.positions.renamedIds ?? [])
-      .map(id => positions[id])
-      .filter(position => isLive(position) && !isStandard(position) && !usedIds.has(position.id));
+    return positions.filter(position => !isStandard(position) && !usedIds.has(position.id));
   },
 );
 

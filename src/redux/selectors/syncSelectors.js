@@ -1,8 +1,9 @@
+import {isImported} from '@facetwise/domain/evaluations.js';
 import {compareNewestFirst} from '@facetwise/domain/ranking.js';
 import {isSubmittable} from '@facetwise/domain/standards/submissions.js';
 import {createSelector} from '@reduxjs/toolkit';
 import {CONNECTION_NOTICE_IDS, PULL_ID} from '../slices/syncRecords';
-import {selectNeedsSignIn} from './connectionSelectors';
+import {selectNeedsSignIn, selectWorkspace} from './connectionSelectors';
 import {selectEvaluations} from './evaluationSelectors';
 
 const selectEvaluationsById = state => state.evaluations;
@@ -21,6 +22,20 @@ export const selectPendingEvaluations = createSelector(
 
 export function selectPendingCount(state) {
   return selectPendingEvaluations(state).length;
+}
+
+export const selectSubmittedCount = createSelector(
+  [selectEvaluations],
+  evaluations =>
+    evaluations.filter(evaluation => evaluation.status === 'submitted' && !isImported(evaluation)).length,
+);
+
+export function selectCanSubmit(state, evaluationId) {
+  return (
+    selectWorkspace(state) !== null &&
+    isSubmittable(state.evaluations[evaluationId]) &&
+    !(evaluationId in state.syncQueue)
+  );
 }
 
 export function selectIsPullPending(state) {

@@ -34,6 +34,7 @@ export const connectionSlice = createSlice({
   name: 'connection',
   initialState: INITIAL_STATE,
   reducers: {
+    /** `status` is restoring, signedIn, signedOut or expired. */
     setSessionStatus(state, {payload: status}) {
       state.session.status = status;
     },

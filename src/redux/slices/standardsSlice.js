@@ -22,7 +22,6 @@ const MAX_STORED_CONFLICT_COUNT = 100;
 function createPullResult(changes, timestamp) {
   const storedChanges = mapCollections(name => ({
     ...changes[name],
-    conflictCount: changes[name].conflictIds.length,
     conflictIds: changes[name].conflictIds.slice(0, MAX_STORED_CONFLICT_COUNT),
   }));
   return {receivedAt: timestamp, changes: storedChanges};

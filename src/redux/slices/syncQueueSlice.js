@@ -2,6 +2,7 @@ import {indexById} from '@facetwise/domain/collections.js';
 import {adoptSubmission, hasSameContent, isSubmittable} from '@facetwise/domain/standards/submissions.js';
 import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import {INITIAL_STATE} from '../initialState';
+import {selectCanSubmit, selectIsPullPending} from '../selectors/syncSelectors';
 import {deleteEvaluation} from './evaluationsSlice';
 import {deletePerson} from './peopleSlice';
 import {addPullEntry, CONNECTION_NOTICE_IDS, getNextSequenceNumber, PULL_ID} from './syncRecords';
@@ -45,17 +46,16 @@ export const syncQueueSlice = createSlice({
   initialState: INITIAL_STATE,
   reducers: {
     enqueueSubmits(state, {payload: evaluationIds}) {
-      const {connection, evaluations, syncQueue} = original(state);
-      const firstSequenceNumber = getNextSequenceNumber(syncQueue);
+      const firstSequenceNumber = getNextSequenceNumber(original(state).syncQueue);
       evaluationIds.forEach((id, index) => {
-        if (connection.workspace && isSubmittable(evaluations[id]) && !(id in syncQueue)) {
+        if (selectCanSubmit(original(state), id)) {
           state.syncQueue[id] = {id, sequenceNumber: firstSequenceNumber + index};
           delete state.syncNotices[id];
         }
       });
     },
     enqueuePull(state) {
-      if (state.connection.workspace) {
+      if (state.connection.workspace && !selectIsPullPending(state)) {
         addPullEntry(state);
       }
     },

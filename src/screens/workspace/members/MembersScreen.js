@@ -1,0 +1,97 @@
+import {compareStrings} from '@facetwise/domain/collections.js';
+import {compareNames} from '@facetwise/domain/names.js';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {RowMenuButton} from '../../../components/buttons/RowMenuButton';
+import {Avatar} from '../../../components/cards/Avatar';
+import {LoadingState} from '../../../components/feedback/LoadingState';
+import {showToast} from '../../../components/feedback/showToast';
+import {SectionHeader} from '../../../components/headers/SectionHeader';
+import {Column} from '../../../components/layout/Column';
+import {Screen} from '../../../components/layout/Screen';
+import {CardList} from '../../../components/lists/CardList';
+import {ListRow} from '../../../components/lists/ListRow';
+import {RequestBanner} from '../../../components/workspace/RequestBanner';
+import {RequestErrorState} from '../../../components/workspace/RequestErrorState';
+import {useRemoteData} from '../../../hooks/useRemoteData';
+import {useRequest} from '../../../hooks/useRequest';
+import {selectAccount, selectWorkspace} from '../../../redux/selectors/connectionSelectors';
+import {fetchMembers} from '../../../redux/thunks/workspaceThunks';
+import {InviteCard} from '../membership/InviteCard';
+import {RoleChip} from '../RoleChip';
+import {WorkspaceGuard} from '../WorkspaceGuard';
+import {useMemberMenu} from './useMemberMenu';
+
+/** Returns `members` with their display `name`, compilers first. */
+function createMemberItems(members, account) {
+  return members
+    .map(member => ({
+      ...member,
+      name: member.displayName || member.email,
+      isCurrentUser: member.userId === account.userId,
+    }))
+    .sort(
+      (first, second) => compareStrings(first.role, second.role) || compareNames(first.name, second.name),
+    );
+}
+
+function MemberList() {
+  const {t} = useTranslation();
+  const account = useSelector(selectAccount);
+  const workspace = useSelector(selectWorkspace);
+  const {data: members, errorCode, reloadData} = useRemoteData(fetchMembers);
+  const request = useRequest();
+  const openMemberMenu = useMemberMenu((thunk, successMessage) =>
+    request.runRequest(thunk, () => {
+      showToast(successMessage);
+      reloadData();
+    }),
+  );
+
+  function renderMember(member) {
+    const {name, email, displayName, role, isCurrentUser} = member;
+    return (
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={isCurrentUser ? t('account.members.you', {name}) : name}
+        subtitle={displayName && email}
+        chip={<RoleChip role={role} />}
+        isChipBelow
+        accessory={<RowMenuButton name={name} onPress={() => openMemberMenu(member)} />}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('account.members.title')}
+      subtitle={workspace.name}
+      headerContent={<RequestBanner request={request} />}
+    >
+      {errorCode && <RequestErrorState errorCode={errorCode} onRetry={reloadData} />}
+      {!errorCode && !members && <LoadingState />}
+      {members && (
+        <CardList
+          data={createMemberItems(members, account)}
+          keyExtractor={member => member.userId}
+          renderRow={renderMember}
+          ListHeaderComponent={
+            <Column gap="lg">
+              {members.length === 1 && <InviteCard workspace={workspace} />}
+              <SectionHeader title={t('account.members.count', {count: members.length})} />
+            </Column>
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function MembersScreen() {
+  const {t} = useTranslation();
+  return (
+    <WorkspaceGuard compilerScreenTitle={t('account.members.title')}>
+      <MemberList />
+    </WorkspaceGuard>
+  );
+}
