@@ -19,7 +19,7 @@ function createProject(platformName) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platformName, platforms: [platformName, 'native']},
     roots: ['<rootDir>/src'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.js'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setUpJest.js', '<rootDir>/src/testing/failOnConsoleError.js'],
     transform: {'\\.svg$': '<rootDir>/src/testing/svgTransformer.js'},
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGE_PATTERNS.join('|')})/)`],
   };

@@ -11,11 +11,6 @@ async function main() {
     isDevelopment: true,
   });
   console.log(`Preview: ${url}`);
-
-  const {TEST_LOGINS} = await import('../api/testLogins.js');
-  for (const [role, {email, code}] of Object.entries(TEST_LOGINS)) {
-    console.log(`Test login (${role}): ${email}, code ${code}`);
-  }
 }
 
 main().catch(error => {
