@@ -41,9 +41,12 @@ for (const platformName of ['android', 'ios']) {
       );
     });
 
-    test('codegen writes a header for each library that has a specification', () => {
+    test('codegen has output for each library that has a specification', () => {
       for (const {name, codegenConfig} of nativeManifests.filter(manifest => manifest.codegenConfig)) {
-        assert.ok(findGeneratedFile(platformName, `${codegenConfig.name}.h`), `no header for ${name}`);
+        // Modules get a header named after the specification, and components a directory.
+        const outputName =
+          codegenConfig.type === 'components' ? codegenConfig.name : `${codegenConfig.name}.h`;
+        assert.ok(findGeneratedFile(platformName, outputName), `no ${outputName} for ${name}`);
       }
     });
 
