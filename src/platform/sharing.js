@@ -8,8 +8,12 @@ import {convertPathToUrl, deleteCacheDirectory, writeTextFile} from './fileSyste
 const EXPORTS_DIRECTORY = `${RNFS.CachesDirectoryPath}/exports`;
 // File systems reserve most of these. react-native-fs parses a path as a URL on Android, which adds # and %.
 const RESERVED_CHARACTER_PATTERN = /[\\/:*?"<>|#%]/g;
-// Only iOS reads these. Its defaults are a grey page without CSS backgrounds.
-const PDF_OPTIONS = {bgColor: '#FFFFFF', shouldPrintBackgrounds: true, padding: 36};
+
+const A4_SIZE_IN_POINTS = {width: 595, height: 842};
+// Resolves a document's relative font URLs against the app's assets.
+const ANDROID_PDF_OPTIONS = {baseURL: 'file:///android_asset/'};
+// The defaults are a grey page without CSS backgrounds, and a margin of 10 points.
+const IOS_PDF_OPTIONS = {bgColor: '#FFFFFF', shouldPrintBackgrounds: true, padding: 45};
 
 // Each file gets its own directory, so that a later export cannot replace the attachment of an unsent email.
 async function createExportPath(fileName) {
@@ -38,7 +42,12 @@ async function shareFiles({files, subject}) {
 
 async function sharePdf({name, html, subject}) {
   // On Android, generatePDF appends random digits to `fileName`, so the file gets its name afterwards.
-  const {filePath} = await generatePDF({html, ...PDF_OPTIONS});
+  const {filePath} = await generatePDF({
+    html,
+    ...A4_SIZE_IN_POINTS,
+    ...ANDROID_PDF_OPTIONS,
+    ...IOS_PDF_OPTIONS,
+  });
   const path = await createExportPath(name.endsWith('.pdf') ? name : `${name}.pdf`);
   await RNFS.moveFile(filePath, path);
   return openShareSheet({url: convertPathToUrl(path), type: 'application/pdf', subject});

@@ -13,7 +13,9 @@ export const sharing = {
 
   /** Opens the document in a new tab, where the browser can print it to a PDF file. */
   async sharePdf({html}) {
-    window.open(URL.createObjectURL(new Blob([html], {type: 'text/html;charset=utf-8'})));
+    // A blob URL cannot resolve the document's relative font URLs.
+    const htmlWithBase = html.replace('<head>', `<head><base href="${window.location.origin}">`);
+    window.open(URL.createObjectURL(new Blob([htmlWithBase], {type: 'text/html;charset=utf-8'})));
     return {isCancelled: false};
   },
 
