@@ -4,7 +4,7 @@ import {LinkButton} from '../../components/buttons/LinkButton';
 /** Checks all of `records` in a `selection` from useSelection, or clears them if all are checked. */
 export function SelectAllButton({records, selection}) {
   const {t} = useTranslation();
-  const areAllSelected = records.every(({id}) => selection.selectedIds.has(id));
+  const areAllSelected = records.every(selection.isSelected);
   return (
     <LinkButton
       label={t(areAllSelected ? 'sync.selectNone' : 'sync.selectAll')}

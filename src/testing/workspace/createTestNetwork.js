@@ -1,4 +1,5 @@
 import axios, {AxiosError} from 'axios';
+import {setImmediate as waitForNextTick} from 'node:timers/promises';
 
 const transportsByApiUrl = new Map();
 
@@ -71,7 +72,12 @@ export function createTestNetwork(api) {
     requests,
     addFault,
     clearFaults: () => faults.splice(0),
-    hasOpenRequests: () => openRequestCount > 0,
+    /** Resolves when the phone has no request in flight and nothing left to do before a timer fires. */
+    async waitUntilIdle() {
+      do {
+        await waitForNextTick();
+      } while (openRequestCount > 0);
+    },
     listRequests: routePattern => requests.filter(({route}) => routePattern.test(route)),
     /** Resolves, once the server has answered the next matching request, to a function that delivers the answer. */
     holdResponse(routePattern) {

@@ -1,4 +1,3 @@
-import {setImmediate as waitForNextTick} from 'node:timers/promises';
 import {loadStore} from '../../redux/loadStore';
 import {requestSignInCode, signIn} from '../../redux/thunks/accountThunks';
 import {retryStorageWrite} from '../../redux/thunks/retryStorageWrite';
@@ -40,12 +39,7 @@ export async function startPhone(api, options) {
     dispatch: action => launch.store.dispatch(action),
     getState: () => launch.store.getState(),
     subscribe: listener => launch.store.subscribe(listener),
-    /** Resolves when the phone has no request in flight and nothing left to do before a timer fires. */
-    async waitUntilIdle() {
-      do {
-        await waitForNextTick();
-      } while (network.hasOpenRequests());
-    },
+    waitUntilIdle: network.waitUntilIdle,
     async dispatchAndWait(action) {
       await phone.dispatch(action);
       await phone.waitUntilIdle();

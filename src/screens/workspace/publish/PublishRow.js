@@ -36,7 +36,7 @@ export function PublishRow({record, details, selection, isRequired, onWithdraw})
   return (
     <CheckboxRow
       {...rowProps}
-      isChecked={isRequired || selection.selectedIds.has(record.id)}
+      isChecked={isRequired || selection.isSelected(record)}
       isDisabled={isRequired}
       onChange={isChecked => selection.setSelected([record], isChecked)}
     >

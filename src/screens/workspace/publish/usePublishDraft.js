@@ -1,9 +1,9 @@
 import {createPublishItems} from '@facetwise/domain/standards/publishing.js';
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useSelection} from '../../../hooks/useSelection';
 import {selectWorkspace} from '../../../redux/selectors/connectionSelectors';
 import {selectPublishableRecords} from '../../../redux/selectors/standardsSelectors';
-import {useSelection} from '../../share/export/useSelection';
 
 /** What the compiler has chosen on the Publish screen, and the `items` that a publish would send for it. */
 export function usePublishDraft() {
@@ -14,15 +14,15 @@ export function usePublishDraft() {
   const [enteredPeriodLabel, setPeriodLabel] = useState(null);
 
   const chosenIds = useMemo(
-    () => ({positionIds: [...positionSelection.selectedIds], personIds: [...personSelection.selectedIds]}),
-    [positionSelection.selectedIds, personSelection.selectedIds],
+    () => ({positionIds: [...positionSelection.exceptionIds], personIds: [...personSelection.exceptionIds]}),
+    [positionSelection.exceptionIds, personSelection.exceptionIds],
   );
   const items = useMemo(() => createPublishItems(records, chosenIds), [records, chosenIds]);
   const newPeriodLabel = enteredPeriodLabel === workspace.currentPeriodLabel ? null : enteredPeriodLabel;
 
   function clearDraft() {
-    positionSelection.clearSelection();
-    personSelection.clearSelection();
+    positionSelection.resetSelection();
+    personSelection.resetSelection();
     setPeriodLabel(null);
   }
 

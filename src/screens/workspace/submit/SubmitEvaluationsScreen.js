@@ -10,6 +10,7 @@ import {SectionCardList} from '../../../components/lists/SectionCardList';
 import {QueueBanner} from '../../../components/workspace/QueueBanner';
 import {useSubmitConfirmation} from '../../../components/workspace/useSubmitConfirmation';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useSelection} from '../../../hooks/useSelection';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectWorkspace} from '../../../redux/selectors/connectionSelectors';
 import {
@@ -18,7 +19,6 @@ import {
   selectReadyEvaluations,
   selectSubmittedCount,
 } from '../../../redux/selectors/syncSelectors';
-import {useSelection} from '../../share/export/useSelection';
 import {SelectAllButton} from '../SelectAllButton';
 import {WorkspaceGuard} from '../WorkspaceGuard';
 import {SubmitRow} from './SubmitRow';
@@ -49,13 +49,13 @@ function SubmitEvaluations() {
   const confirmSubmit = useSubmitConfirmation();
   const workspace = useSelector(selectWorkspace);
   const readyEvaluations = useSelector(selectReadyEvaluations);
-  const selection = useSelection(readyEvaluations);
+  const selection = useSelection({isSelectedByDefault: true});
   const sections = [
     {key: 'attention', data: useSelector(selectEvaluationsWithNotice)},
     {key: 'ready', data: readyEvaluations},
     {key: 'pending', data: useSelector(selectPendingEvaluations)},
   ].filter(({data}) => data.length > 0);
-  const selectedIds = readyEvaluations.map(({id}) => id).filter(id => selection.selectedIds.has(id));
+  const selectedIds = readyEvaluations.filter(selection.isSelected).map(({id}) => id);
   const count = selectedIds.length;
 
   function renderHeader({key, data}) {

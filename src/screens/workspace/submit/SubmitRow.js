@@ -34,7 +34,7 @@ export function SubmitRow({evaluation, sectionKey, selection}) {
     return (
       <CheckboxRow
         {...rowProps}
-        isChecked={selection.selectedIds.has(evaluation.id)}
+        isChecked={selection.isSelected(evaluation)}
         onChange={isChecked => selection.setSelected([evaluation], isChecked)}
       />
     );
