@@ -4,10 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 // The package's root module requires a gradient library.
 import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
+import {SPACING} from '../../constants/sizes';
 import {TEXT_VARIANTS} from '../../constants/typography';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useTheme} from '../../hooks/useTheme';
 import {Caption} from '../text/Caption';
+import {ScoreText} from '../text/ScoreText';
 
 const PLOT_HEIGHT = 110;
 const Y_AXIS_WIDTH = 32;
@@ -38,10 +40,9 @@ export function TrendChart({points}) {
           <LineChart
             // The chart computes its paths on mount.
             key={`${width} ${scoresText}`}
-            data={points.map(({score}) => ({value: score, dataPointText: formatScore(score)}))}
+            data={points.map(({score}) => ({value: score}))}
             width={plotWidth}
             height={PLOT_HEIGHT}
-            overflowTop={12}
             spacing={spacing}
             initialSpacing={spacing / 2}
             endSpacing={0}
@@ -62,11 +63,6 @@ export function TrendChart({points}) {
             thickness={2.5}
             dataPointsColor={colors.primaryText}
             dataPointsRadius={4.5}
-            textColor={colors.textPrimary}
-            textFontSize={TEXT_VARIANTS.chip.fontSize}
-            textFontFamily={TEXT_VARIANTS.chip.fontFamily}
-            textShiftX={-10}
-            textShiftY={-8}
             areaChart
             startFillColor={colors.primaryText}
             endFillColor={colors.primaryText}
@@ -74,6 +70,21 @@ export function TrendChart({points}) {
             endOpacity={0.04}
           />
         )}
+      </View>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.labels]}>
+        {points.map(({score}, index) => (
+          <ScoreText
+            key={index}
+            variant="chip"
+            align="center"
+            score={score}
+            maxFontSizeMultiplier={1}
+            style={[
+              styles.label,
+              {marginTop: (PLOT_HEIGHT * (MAX_RATING - score)) / (MAX_RATING - axisMinimum)},
+            ]}
+          />
+        ))}
       </View>
       <View aria-hidden style={styles.labels}>
         {points.map(({label}, index) => (
@@ -94,7 +105,8 @@ export function TrendChart({points}) {
 }
 
 const styles = StyleSheet.create({
-  plot: {height: PLOT_HEIGHT + 30, pointerEvents: 'none'},
+  // The top margin puts each point under its score.
+  plot: {height: PLOT_HEIGHT + SPACING.lg, marginTop: SPACING.lg, pointerEvents: 'none'},
   labels: {flexDirection: 'row', paddingLeft: Y_AXIS_WIDTH},
   label: {flex: 1},
 });

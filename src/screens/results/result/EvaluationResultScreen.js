@@ -4,10 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Card} from '../../../components/cards/Card';
 import {InsightCard} from '../../../components/cards/InsightCard';
+import {Footer} from '../../../components/layout/Footer';
 import {Screen} from '../../../components/layout/Screen';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import {AppText} from '../../../components/text/AppText';
 import {joinDetails} from '../../../components/text/joinDetails';
+import {SubmitButton} from '../../../components/workspace/SubmitButton';
+import {SubmitNotice} from '../../../components/workspace/SubmitNotice';
 import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {AutomaticBack} from '../../../navigation/AutomaticBack';
@@ -18,6 +21,7 @@ import {selectPosition} from '../../../redux/selectors/positionSelectors';
 import {FacetScoresCard} from './FacetScoresCard';
 import {NextPersonCard} from './NextPersonCard';
 import {ScoreCard} from './ScoreCard';
+import {SharePdfButton} from './SharePdfButton';
 import {useEvaluationMenu} from './useEvaluationMenu';
 
 function EvaluationResult({evaluation, shouldOfferNextPerson}) {
@@ -35,8 +39,15 @@ function EvaluationResult({evaluation, shouldOfferNextPerson}) {
       title={person.name}
       subtitle={joinDetails(position.title, evaluation.periodLabel)}
       actions={[{icon: 'dots-vertical', label: t('common.moreActions'), onPress: openMenu}]}
+      footer={
+        <Footer>
+          <SharePdfButton evaluation={evaluation} person={person} positionTitle={position.title} />
+          <SubmitButton evaluationId={evaluation.id} />
+        </Footer>
+      }
     >
       <ScreenScrollView>
+        <SubmitNotice evaluationId={evaluation.id} />
         <ScoreCard evaluation={evaluation} insights={insights} />
         {shouldOfferNextPerson && <NextPersonCard evaluation={evaluation} />}
         <FacetScoresCard scoredFacets={scoredFacets} employeeAverage={insights.employeeAverage} />
