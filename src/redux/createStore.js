@@ -4,8 +4,15 @@ import {createRetryScheduler} from '../services/createRetryScheduler';
 import {createStateWriter} from '../services/storage/createStateWriter';
 import {createPersistenceMiddleware} from './middleware/createPersistenceMiddleware';
 import {createSyncMiddleware} from './middleware/createSyncMiddleware';
+import {reportApi} from './reportApi';
 import {reduceRootState} from './rootReducer';
 import {setWriteStatus} from './slices/storageStatusSlice';
+
+function reduceStateWithReports(state, action) {
+  const nextState = reduceRootState(state, action);
+  const reports = reportApi.reducer(nextState.reports, action);
+  return reports === nextState.reports ? nextState : {...nextState, reports};
+}
 
 /** Returns a store that starts from `preloadedState` and writes its changes to `platform.storage`. */
 export function createStore({platform, preloadedState, unreadableValues = new Map()}) {
@@ -20,7 +27,7 @@ export function createStore({platform, preloadedState, unreadableValues = new Ma
   const syncScheduler = createRetryScheduler();
 
   const store = configureStore({
-    reducer: reduceRootState,
+    reducer: reduceStateWithReports,
     preloadedState,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -30,7 +37,8 @@ export function createStore({platform, preloadedState, unreadableValues = new Ma
         serializableCheck: false,
       })
         // In this order, an entry's write is scheduled before the queue waits for it.
-        .concat(createSyncMiddleware(syncScheduler), createPersistenceMiddleware(stateWriter)),
+        .concat(createSyncMiddleware(syncScheduler), createPersistenceMiddleware(stateWriter))
+        .concat(reportApi.middleware),
   });
   return store;
 }

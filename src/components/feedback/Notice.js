@@ -7,6 +7,7 @@ import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
 export const NOTICE_TONES = {
+  neutral: {background: 'input', foreground: 'textSecondary', defaultIcon: 'information-outline'},
   info: {background: 'primaryTint', foreground: 'primaryText', defaultIcon: 'information-outline'},
   warning: {background: 'yellowTint', foreground: 'textPrimary', defaultIcon: 'alert-outline'},
   error: {background: 'errorTint', foreground: 'errorText', defaultIcon: 'alert-circle-outline'},

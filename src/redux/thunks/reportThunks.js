@@ -1,0 +1,21 @@
+import {refreshReports} from '../reportApi';
+import {enqueuePull} from '../slices/syncQueueSlice';
+import {sendWorkspaceRequest} from './apiRequests';
+
+export function voidEvaluation({evaluationId, reason}) {
+  return async dispatch => {
+    await dispatch(
+      sendWorkspaceRequest({method: 'POST', path: `/evaluations/${evaluationId}/void`, body: {reason}}),
+    );
+    dispatch(refreshReports());
+  };
+}
+
+export function erasePerson(personId) {
+  return async dispatch => {
+    await dispatch(sendWorkspaceRequest({method: 'DELETE', path: `/people/${personId}`}));
+    dispatch(refreshReports());
+    // The pull delivers the person's tombstone to this phone too.
+    dispatch(enqueuePull());
+  };
+}

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {NumberDisc} from '../../../components/cards/NumberDisc';
+import {Chip} from '../../../components/chips/Chip';
+import {Column} from '../../../components/layout/Column';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Caption} from '../../../components/text/Caption';
+import {joinDetails} from '../../../components/text/joinDetails';
+import {ScoreText} from '../../../components/text/ScoreText';
+import {COMPACT_MAX_FONT_SCALE} from '../../../constants/typography';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {ROUTES} from '../../../navigation/routeNames';
+
+export function PersonResultRow({result, filters, isAdjustedShown}) {
+  const {personId, personName, positionId, positionTitle, rank, averageScore, evaluatorCount} = result;
+  const {t} = useTranslation();
+  const {formatScore} = useFormatters();
+  const navigation = useNavigation();
+  const subtitle = joinDetails(t(`common.kind.${result.personKind}`), result.team);
+  const panelText = joinDetails(
+    t('report.evaluatorCount', {count: evaluatorCount}),
+    evaluatorCount > 1 && `${formatScore(result.lowestScore)}–${formatScore(result.highestScore)}`,
+  );
+  const adjustedText =
+    isAdjustedShown && t('report.people.adjusted', {score: formatScore(result.adjustedScore)});
+  const localText = result.origin === 'local' && t('report.people.local');
+
+  return (
+    <ListRow
+      label={joinDetails(
+        t('results.ranking.rank', {rank}),
+        personName,
+        formatScore(averageScore),
+        adjustedText,
+        panelText,
+        subtitle,
+        localText,
+      )}
+      leading={<NumberDisc number={rank} isHighlighted={rank === 1} />}
+      title={personName}
+      subtitle={subtitle}
+      chip={localText && <Chip label={localText} />}
+      trailing={
+        <Column gap="none" align="flex-end">
+          <ScoreText score={averageScore} />
+          {adjustedText && <Caption maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>{adjustedText}</Caption>}
+        </Column>
+      }
+      onPress={() =>
+        navigation.navigate(ROUTES.PERSON_REPORT, {personId, personName, positionId, positionTitle, filters})
+      }
+    >
+      <Caption>{panelText}</Caption>
+    </ListRow>
+  );
+}
