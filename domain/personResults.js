@@ -1,31 +1,39 @@
 // A latest score is `{evaluatorId, personId, personName, personKind, positionId, positionTitle, score}`, from
-// one evaluator's newest evaluation of one person in one position. Lists of them are ordered newest first
-// within each person and position.
+// one evaluator's newest evaluation of one person in one position. Lists of them are ordered newest first.
 import {calculateAdjustedScore, estimateEvaluatorOffsets} from './calibration.js';
 import {compareStrings, groupBy} from './collections.js';
 import {compareNames} from './names.js';
 import {calculateAverageScore} from './score.js';
 
-/** Scores in different positions use different weights, so they are never combined. */
-function getResultKey({personId, positionId}) {
-  return `${personId}:${positionId}`;
-}
-
 /** Of the evaluations with equal keys, only the newest counts towards a person's result. */
-export function getLatestScoreKey(evaluation) {
-  return `${getResultKey(evaluation)}:${evaluation.evaluatorId}`;
+export function getLatestScoreKey({personId, positionId, evaluatorId}) {
+  return `${personId}:${positionId}:${evaluatorId}`;
 }
 
-/** Returns a Map from evaluatorId to `{scoreOffset, sharedPersonCount}`. */
+/**
+ * Returns an array per position, which holds an array of scores per person. Scores in different positions use
+ * different weights, so they are never combined.
+ */
+function groupByPositionAndPerson(latestScores) {
+  const scoresByPosition = groupBy(latestScores, ({positionId}) => positionId);
+  return Array.from(scoresByPosition.values(), scores => [
+    ...groupBy(scores, ({personId}) => personId).values(),
+  ]);
+}
+
+function calibrateGroups(positionGroups) {
+  const observations = positionGroups
+    .flat()
+    .filter(personScores => personScores.length > 1)
+    .flatMap((personScores, index) =>
+      personScores.map(({evaluatorId, score}) => ({evaluatorId, personId: index, score})),
+    );
+  return new Map(estimateEvaluatorOffsets(observations).map(estimate => [estimate.evaluatorId, estimate]));
+}
+
+/** Returns a Map from the id of each evaluator who shares a person to `{scoreOffset, sharedPersonCount}`. */
 export function calibrateEvaluators(latestScores) {
-  const estimates = estimateEvaluatorOffsets(
-    latestScores.map(entry => ({
-      evaluatorId: entry.evaluatorId,
-      personId: getResultKey(entry),
-      score: entry.score,
-    })),
-  );
-  return new Map(estimates.map(estimate => [estimate.evaluatorId, estimate]));
+  return calibrateGroups(groupByPositionAndPerson(latestScores));
 }
 
 /** Returns the current title of a published position, and the submitted title of a local one. */
@@ -56,7 +64,7 @@ function createResult(personScores, position, {publishedPeopleById, calibration}
     adjustedScore: calculateAdjustedScore(
       personScores.map(({evaluatorId, score}) => ({
         score,
-        scoreOffset: calibration.get(evaluatorId).scoreOffset,
+        scoreOffset: calibration.get(evaluatorId)?.scoreOffset ?? null,
       })),
     ),
     lowestScore: Math.min(...scores),
@@ -73,9 +81,10 @@ function compareResults(first, second) {
   );
 }
 
-function rankPosition(positionScores, context) {
-  const position = describePosition(positionScores[0], context.publishedPositionsById);
-  const results = [...groupBy(positionScores, ({personId}) => personId).values()]
+function rankPosition(personGroups, context) {
+  const [[newestScore]] = personGroups;
+  const position = describePosition(newestScore, context.publishedPositionsById);
+  const results = personGroups
     .map(personScores => createResult(personScores, position, context))
     .sort(compareResults);
   results.forEach((result, index) => {
@@ -87,13 +96,10 @@ function rankPosition(positionScores, context) {
 
 /** Returns one result per person and position, ordered by position title and then by competition rank. */
 export function rankPersonResults({latestScores, publishedPeopleById, publishedPositionsById}) {
-  const context = {
-    publishedPeopleById,
-    publishedPositionsById,
-    calibration: calibrateEvaluators(latestScores),
-  };
-  return [...groupBy(latestScores, ({positionId}) => positionId).values()]
-    .map(positionScores => rankPosition(positionScores, context))
+  const positionGroups = groupByPositionAndPerson(latestScores);
+  const context = {publishedPeopleById, publishedPositionsById, calibration: calibrateGroups(positionGroups)};
+  return positionGroups
+    .map(personGroups => rankPosition(personGroups, context))
     .sort(
       ([first], [second]) =>
         compareNames(first.positionTitle, second.positionTitle) ||

@@ -105,6 +105,8 @@ CREATE TABLE evaluations (
   position_id record_id NOT NULL,
   position_title text NOT NULL,
   period_label text COLLATE "C" NOT NULL,
+  -- Hash of position_id, position_title, facet_ids and facet_names: the narrow key that the summary groups by.
+  subtotal_key bytea NOT NULL,
   voided_at timestamptz,
   voided_by uuid,
   void_reason text,
@@ -120,7 +122,10 @@ CREATE TABLE evaluations (
 CREATE INDEX evaluations_by_sequence ON evaluations (workspace_id, sequence_number);
 CREATE INDEX evaluations_by_period ON evaluations (workspace_id, period_label, sequence_number) INCLUDE (date)
   WHERE voided_at IS NULL;
-CREATE INDEX evaluations_by_person ON evaluations (workspace_id, person_id);
+-- Yields each evaluator's latest score of each person over all periods, with no sort and no table access.
+CREATE INDEX evaluations_by_person ON evaluations
+  (workspace_id, person_id, position_id, evaluator_id, date DESC, created_at DESC, sequence_number DESC)
+  INCLUDE (voided_at, score_tenths, person_kind, person_name, position_title);
 
 CREATE TABLE erased_people (
   workspace_id uuid REFERENCES workspaces ON DELETE CASCADE,

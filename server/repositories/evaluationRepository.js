@@ -1,13 +1,14 @@
 import {convertToTenths} from '@facetwise/domain/score.js';
+import {hash} from 'node:crypto';
 import {getFilterValues, IS_COUNTED, MATCHES_FILTERS, NEWEST_FIRST} from './evaluationFilters.js';
 
 const INSERT_EVALUATION = `
   INSERT INTO evaluations (
     workspace_id, evaluator_id, id, person_id, person_name, person_kind, position_id, position_title,
     period_label, date, created_at, score_tenths, comment, facet_ids, facet_names, weights, rating_values,
-    notes
+    notes, subtotal_key
   )
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
   ON CONFLICT (workspace_id, id) DO NOTHING`;
 
 const SELECT_EVALUATIONS = `
@@ -18,6 +19,11 @@ const SELECT_EVALUATIONS = `
   LEFT JOIN standard_people person ON person.workspace_id = $1 AND person.id = person_id
   LEFT JOIN accounts evaluator ON evaluator.id = evaluator_id
   LEFT JOIN accounts voider ON voider.id = voided_by`;
+
+function calculateSubtotalKey({positionId, positionTitle, profileSnapshot}) {
+  const facets = profileSnapshot.map(({facetId, facetName}) => [facetId, facetName]);
+  return hash('sha256', JSON.stringify([positionId, positionTitle, facets]), 'buffer');
+}
 
 function convertRow(row) {
   return {
@@ -87,6 +93,7 @@ export function createEvaluationRepository({query, queryRows}) {
         profileSnapshot.map(({weight}) => weight),
         ratings.map(({value}) => value),
         ratings.map(({note}) => note),
+        calculateSubtotalKey(evaluation),
       ]);
       return rowCount === 1;
     },

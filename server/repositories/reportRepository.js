@@ -14,13 +14,13 @@ const SELECT_SUBTOTALS = `
       FROM generate_series(1, cardinality(facet_ids)) AS index
     ) AS facets
   FROM (
-    SELECT position_id, position_title, facet_ids, facet_names, count(*) AS "evaluationCount",
-      sum(score_tenths) AS "scoreTenthsSum", array_agg(rating_values) AS rating_matrix,
-      max(sequence_number) AS last_sequence_number
+    SELECT count(*) AS "evaluationCount", sum(score_tenths) AS "scoreTenthsSum",
+      array_agg(rating_values) AS rating_matrix, max(sequence_number) AS last_sequence_number
     FROM evaluations WHERE ${IS_COUNTED}
-    GROUP BY position_id, position_title, facet_ids, facet_names
+    GROUP BY subtotal_key
   ) subtotals
-  ORDER BY last_sequence_number DESC`;
+  JOIN evaluations ON workspace_id = $1 AND sequence_number = last_sequence_number
+  ORDER BY sequence_number DESC`;
 
 const SELECT_LATEST_SCORES = `
   SELECT evaluator_id AS "evaluatorId", person_id AS "personId", person_name AS "personName",

@@ -17,12 +17,14 @@ function getPage(items, {cursor = '0', limit}) {
 export function createPersonResultService({repositories}) {
   return {
     async listResults({workspaceId}, {search = '', cursor, limit, ...filters}) {
-      const records = await repositories.runInSnapshot(async ({reports, standards}) => ({
-        latestScores: await reports.listLatestScores(workspaceId, filters),
-        publishedPeopleById: createMapById(await reports.listLivePeople(workspaceId)),
-        publishedPositionsById: createMapById(await standards.listPositions(workspaceId)),
-      }));
-      const results = filterByQuery(rankPersonResults(records), search, ({personName}) => personName);
+      // No snapshot is needed, because the standards only supply names.
+      const [latestScores, publishedPeopleById, publishedPositionsById] = await Promise.all([
+        repositories.reports.listLatestScores(workspaceId, filters),
+        repositories.reports.listLivePeople(workspaceId).then(createMapById),
+        repositories.standards.listPositions(workspaceId).then(createMapById),
+      ]);
+      const rankedResults = rankPersonResults({latestScores, publishedPeopleById, publishedPositionsById});
+      const results = filterByQuery(rankedResults, search, ({personName}) => personName);
       const {pageItems, ...page} = getPage(results, {cursor, limit});
       return {results: pageItems, ...page};
     },
