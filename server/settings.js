@@ -3,10 +3,13 @@ import {isIP} from 'node:net';
 const MIN_AUTH_SECRET_LENGTH = 32;
 const MAX_PORT = 65535;
 const ADDRESS_BITS_BY_IP_VERSION = {4: 32, 6: 128};
+const UNESCAPED_PERCENT_SIGN = /%(?![0-9a-f]{2})/i;
 const SENDER = /^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@,]+@[^\s<>@,]+)$/;
 
 function isUrl(value, protocols) {
-  return URL.canParse(value) && protocols.includes(new URL(value).protocol);
+  return (
+    URL.canParse(value) && !UNESCAPED_PERCENT_SIGN.test(value) && protocols.includes(new URL(value).protocol)
+  );
 }
 
 function isAddressOrSubnet(value) {
@@ -20,11 +23,11 @@ function splitList(value) {
 
 const VARIABLES = {
   DATABASE_URL: {
-    requirement: 'a postgres:// URL',
+    requirement: 'a percent-encoded postgres:// URL',
     isValid: value => isUrl(value, ['postgres:', 'postgresql:']),
   },
   SMTP_URL: {
-    requirement: 'an smtp:// or smtps:// URL with a host',
+    requirement: 'a percent-encoded smtp:// or smtps:// URL with a host',
     isValid: value => isUrl(value, ['smtp:', 'smtps:']) && new URL(value).hostname !== '',
   },
   MAIL_FROM: {

@@ -35,7 +35,7 @@ export function createStandardsRepository({query, queryRows}) {
     listPositions: (workspaceId, since) =>
       queryRows(
         `SELECT id, title, profile, deleted
-         FROM standard_positions WHERE ${IS_CHANGED_SINCE}`,
+         FROM standard_positions WHERE ${IS_CHANGED_SINCE} ORDER BY id`,
         [workspaceId, since],
       ),
 
@@ -43,14 +43,14 @@ export function createStandardsRepository({query, queryRows}) {
       queryRows(
         `SELECT id, name, description, level_descriptions AS "levelDescriptions",
            interview_question AS "interviewQuestion", deleted
-         FROM standard_facets WHERE ${IS_CHANGED_SINCE}`,
+         FROM standard_facets WHERE ${IS_CHANGED_SINCE} ORDER BY id`,
         [workspaceId, since],
       ),
 
     async listPeople(workspaceId, since) {
       const people = await queryRows(
         `SELECT id, name, kind, position_id AS "positionId", external_id AS "externalId", team, deleted
-         FROM standard_people WHERE ${IS_CHANGED_SINCE}`,
+         FROM standard_people WHERE ${IS_CHANGED_SINCE} ORDER BY id`,
         [workspaceId, since],
       );
       return people.map(person => (person.deleted ? {id: person.id, deleted: true} : person));

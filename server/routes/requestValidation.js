@@ -16,7 +16,16 @@ const MESSAGE_BY_PATTERN = {
 };
 
 export function compileValidator({schema, httpPart}) {
-  return (httpPart === 'querystring' ? coercingAjv : exactAjv).compile(schema);
+  const validateExactly = exactAjv.compile(schema);
+  if (httpPart !== 'querystring') {
+    return validateExactly;
+  }
+  // Coercion is a separate pass, because Ajv coerces "Infinity" to a number and then skips its range checks.
+  const coerceValues = coercingAjv.compile(schema);
+  return query => {
+    coerceValues(query);
+    return validateExactly(query) ? {value: query} : {error: validateExactly.errors};
+  };
 }
 
 export function formatValidationError([{instancePath, keyword, params, message}], httpPart) {

@@ -6,12 +6,21 @@ export function assertError(response, status, code, messagePattern = /./) {
   assert.match(response.body.error.message, messagePattern);
 }
 
+function pickExpectedFields(actual, expected) {
+  if (![actual, expected].every(value => value !== null && typeof value === 'object')) {
+    return actual;
+  }
+  if (Array.isArray(actual)) {
+    return actual.map((element, index) => pickExpectedFields(element, expected[index]));
+  }
+  return Object.fromEntries(
+    Object.keys(expected).map(key => [key, pickExpectedFields(actual[key], expected[key])]),
+  );
+}
+
 /** Asserts that `records` equal `expectedRecords` in number, in order and in every expected field. */
 export function assertRecordsMatch(records, expectedRecords) {
-  const comparedRecords = records.map((record, index) =>
-    Object.fromEntries(Object.keys(expectedRecords[index] ?? record).map(key => [key, record[key]])),
-  );
-  assert.deepEqual(comparedRecords, expectedRecords);
+  assert.deepEqual(pickExpectedFields(records, expectedRecords), expectedRecords);
 }
 
 /** Returns an object from each status of `responses` to the number of its occurrences. */

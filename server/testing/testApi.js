@@ -18,7 +18,7 @@ async function openMemoryStorage() {
 }
 
 /** `setupSql` runs before the migrations. */
-export async function openPostgresStorage({setupSql = ''} = {}) {
+export async function openPostgresStorage(setupSql = '') {
   const testDatabase = await createTestDatabase();
   await testDatabase.queryRows(setupSql);
   await migrateDatabase(testDatabase.url);
@@ -40,13 +40,13 @@ export async function openPostgresStorage({setupSql = ''} = {}) {
 }
 
 /** Returns the app with its production rate limits and random codes, on `storage` and a fake mailer. */
-export function createTestApi(storage, appOptions) {
+export function createTestApi(storage) {
   const limiterOptions = {authSecret: AUTH_SECRET, createStore: storage.createStore};
   const rateLimiters = createRateLimiters(limiterOptions);
   const mailer = createFakeMailer();
   const {sentEmails} = mailer;
   const {repositories} = storage;
-  const app = createApp({repositories, mailer, rateLimiters, authSecret: AUTH_SECRET, ...appOptions});
+  const app = createApp({repositories, mailer, rateLimiters, authSecret: AUTH_SECRET});
   app.addHook('onClose', () => storage.close());
 
   async function resetData() {
