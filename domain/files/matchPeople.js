@@ -7,13 +7,38 @@ function getPersonNameKey(name) {
   return getSearchKey(name).replace(/[’`´]/g, "'");
 }
 
+function getMatchKeys({id, previousLocalId, name, positionId, kind, isKindStated = true, externalId, team}) {
+  const nameKey = getPersonNameKey(name);
+  return {
+    id,
+    previousLocalId,
+    positionId,
+    kind: isKindStated ? kind : null,
+    name: nameKey,
+    firstName: nameKey.split(' ')[0],
+    externalId: externalId?.toLowerCase() || null,
+    team: team?.toLowerCase(),
+  };
+}
+
+function joinKeys(person, keyNames) {
+  return keyNames.map(keyName => person[keyName]).join('\n');
+}
+
+function createExternalIdRule(keyNames) {
+  return {
+    basis: 'externalId',
+    getKey: person => person.externalId && joinKeys(person, ['externalId', ...keyNames]),
+  };
+}
+
 /** People with different employee numbers never match by name, so one side of each rule has none. */
-function createNameRules(fieldNames) {
+function createNameRules(keyNames) {
   function getKey(person) {
-    return fieldNames.map(fieldName => person[fieldName]).join('\n');
+    return joinKeys(person, ['name', 'positionId', ...keyNames]);
   }
   function getKeyIfUnnumbered(person) {
-    return person.externalIdKey === null ? getKey(person) : null;
+    return person.externalId === null ? getKey(person) : null;
   }
   return [
     {basis: 'name', getKey, getLocalKey: getKeyIfUnnumbered},
@@ -22,39 +47,23 @@ function createNameRules(fieldNames) {
 }
 
 const RULES = [
-  {isCertain: true, getKey: person => person.id},
-  {isCertain: true, getKey: person => person.previousLocalId ?? null, getLocalKey: person => person.id},
-  {isCertain: true, getKey: ({externalIdKey, nameKey}) => externalIdKey && `${externalIdKey}\n${nameKey}`},
-  {basis: 'externalId', getKey: person => person.externalIdKey},
+  {getKey: person => person.id, isCertain: true},
+  {getKey: person => person.previousLocalId ?? null, getLocalKey: person => person.id, isCertain: true},
+  {...createExternalIdRule(['name']), isCertain: true},
+  createExternalIdRule(['firstName']),
   // Among namesakes in one position, the closest are paired first.
-  ...createNameRules(['nameKey', 'positionId', 'teamKey', 'kind']),
-  ...createNameRules(['nameKey', 'positionId', 'teamKey']),
-  ...createNameRules(['nameKey', 'positionId', 'kind']),
-  ...createNameRules(['nameKey', 'positionId']),
+  ...createNameRules(['team', 'kind']),
+  ...createNameRules(['team']),
+  ...createNameRules(['kind']),
+  ...createNameRules([]),
+  // Two lists can give one employee number to different people.
+  {...createExternalIdRule([]), isUnlikely: true},
 ];
-
-function getMatchKeys({id, previousLocalId, name, positionId, kind, externalId, team}) {
-  const externalIdKey = externalId?.toLowerCase() || null;
-  return {
-    id,
-    previousLocalId,
-    positionId,
-    kind,
-    externalIdKey,
-    nameKey: getPersonNameKey(name),
-    teamKey: team?.toLowerCase(),
-  };
-}
-
-function getFirstNameKey(person) {
-  return getPersonNameKey(person.name).split(' ')[0];
-}
 
 /**
  * Matches `filePeople`, whose `positionId` is a local one, with the live people of `peopleById`. Returns
  * `localIds`, a Map from file id to local id, and the `uncertainMatches` that `samePersonChoices` (booleans by file
- * id) can overrule. An uncertain match is accepted by default unless the first names differ, because two lists can
- * give one employee number to different people.
+ * id) can overrule. By default an uncertain match is accepted, unless its rule is unlikely.
  */
 export function matchPeople(filePeople, peopleById, samePersonChoices) {
   const matches = matchRecords(
@@ -67,9 +76,7 @@ export function matchPeople(filePeople, peopleById, samePersonChoices) {
   for (const filePerson of filePeople.filter(({id}) => matches.has(id))) {
     const {localId, rule} = matches.get(filePerson.id);
     const localPerson = peopleById[localId];
-    const isSamePerson =
-      rule.isCertain ||
-      (samePersonChoices[filePerson.id] ?? getFirstNameKey(filePerson) === getFirstNameKey(localPerson));
+    const isSamePerson = rule.isCertain || (samePersonChoices[filePerson.id] ?? !rule.isUnlikely);
     if (!rule.isCertain) {
       uncertainMatches.push({filePerson, localPerson, basis: rule.basis, isSamePerson});
     }

@@ -1,5 +1,6 @@
 import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding-lite.js';
 import {MAX_JSON_FILE_BYTES} from '../limits.js';
+import {isLive} from '../records.js';
 import {createValidator} from '../schemas/createValidator.js';
 import {FileError} from './FileError.js';
 import {assertByteCount} from './fileLimits.js';
@@ -38,11 +39,33 @@ function validateEnvelope(file) {
   }
 }
 
+function undeleteRecords(records, ids) {
+  const idSet = new Set(ids);
+  return records.map(record => (idSet.has(record.id) ? {...record, deleted: false} : record));
+}
+
+/** A phone that stopped partway through storing a pull can hold a deleted position or facet that is still in use. */
+function undeleteRecordsInUse(file) {
+  const positions = undeleteRecords(
+    file.positions,
+    file.people.filter(isLive).map(person => person.positionId),
+  );
+  const profileEntries = positions.filter(isLive).flatMap(position => position.profile);
+  return {
+    ...file,
+    positions,
+    facets: undeleteRecords(
+      file.facets,
+      profileEntries.map(entry => entry.facetId),
+    ),
+  };
+}
+
 /** Resolves to the validated export or backup in `bytes`, or rejects with a FileError. */
 export async function parseJsonFile(bytes, reportProgress) {
   assertByteCount(bytes.length, MAX_JSON_FILE_BYTES);
   const file = parseJson(decodeUnicode(bytes));
   validateEnvelope(file);
   await validateFileRecords(file, reportProgress);
-  return file;
+  return undeleteRecordsInUse(file);
 }

@@ -34,6 +34,11 @@ describe('parseJsonFile', () => {
     assert.deepEqual(await parseJsonFile(bytes), JSON.parse(FIXTURE_BYTES));
   });
 
+  it('undeletes a deleted position that a person is assigned to', async () => {
+    const file = await parseChangedFile({positions: [buildPosition({deleted: true})]});
+    assert.deepEqual(file.positions, [buildPosition()]);
+  });
+
   it('refuses a file that was saved again as Windows-1252', async () => {
     await assert.rejects(parseJsonFile(Buffer.from(String(FIXTURE_BYTES), 'latin1')), {code: 'notUnicode'});
   });

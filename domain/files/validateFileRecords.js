@@ -33,10 +33,13 @@ function assertUniqueFacets(record, entries) {
   assertRule(facetIds.size === entries.length, 'invalidRecord', record, 'facetId must not repeat');
 }
 
-/** A deleted `record` may refer to a deleted one. */
-function assertReference(record, referencedRecord, fieldName) {
-  const isValid = record.deleted ? referencedRecord !== undefined : isLive(referencedRecord);
-  assertRule(isValid, 'missingReference', record, `${fieldName} must refer to a record in the file`);
+function assertReference(record, recordsById, referencedId) {
+  assertRule(
+    recordsById.has(referencedId),
+    'missingReference',
+    record,
+    `"${referencedId}" is not in the file`,
+  );
 }
 
 function validateFacet(facet) {
@@ -48,7 +51,7 @@ function validateFacet(facet) {
 function validatePosition(position, {facets}) {
   assertSchema(position, findPositionError);
   assertUniqueFacets(position, position.profile);
-  position.profile.forEach(({facetId}) => assertReference(position, facets.get(facetId), 'facetId'));
+  position.profile.forEach(({facetId}) => assertReference(position, facets, facetId));
 }
 
 function validatePerson(person, {positions}) {
@@ -57,7 +60,7 @@ function validatePerson(person, {positions}) {
     return;
   }
   assertSchema(person, findPersonError);
-  assertReference(person, positions.get(person.positionId), 'positionId');
+  assertReference(person, positions, person.positionId);
 }
 
 function hasCorrectScore(evaluation) {
@@ -83,15 +86,17 @@ function validateEvaluation(evaluation, {facets, positions, people}) {
   );
   assertUniqueFacets(evaluation, ratings);
   assertUniqueFacets(evaluation, profileSnapshot);
-  assertReference(evaluation, people.get(personId), 'personId');
-  // A scored evaluation names its facets in profileSnapshot, so only a draft needs their records.
-  const hasFacets = !isDraft(evaluation) || ratings.every(({facetId}) => facets.has(facetId));
   assertRule(
-    hasFacets && positions.has(positionId),
+    isLive(people.get(personId)),
     'missingReference',
     evaluation,
-    'positionId and facetId must be in the file',
+    `"${personId}" is not a live person`,
   );
+  assertReference(evaluation, positions, positionId);
+  // A scored evaluation names its facets in profileSnapshot, so only a draft needs their records.
+  if (isDraft(evaluation)) {
+    ratings.forEach(({facetId}) => assertReference(evaluation, facets, facetId));
+  }
   assertRule(hasCorrectScore(evaluation), 'wrongScore', evaluation, 'score must follow from the ratings');
 }
 

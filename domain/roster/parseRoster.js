@@ -1,15 +1,7 @@
 import {normalizeName} from '../names.js';
-import {isFilled} from './cellValues.js';
 import {proposeColumnMapping} from './proposeColumnMapping.js';
 import {readPeople} from './readPeople.js';
-import {readRosterTables} from './rosterTables.js';
-
-function getDataRows(rows, firstRowIndex) {
-  return rows
-    .map((cells, index) => ({rowNumber: index + 1, cells}))
-    .slice(firstRowIndex)
-    .filter(({cells}) => cells.some(isFilled));
-}
+import {getDataRows, readRosterTables} from './rosterTables.js';
 
 /** Returns `{index, heading, sampleValue}` for each column that has a heading or a value. */
 function describeColumns(headerCells, dataRows) {
@@ -31,7 +23,7 @@ function describeColumns(headerCells, dataRows) {
 export function parseRosterTable(table, options = {}) {
   const {hasHeader = table.hasHeader, defaultKind = 'employee', includesInactive = false} = options;
   const headerCells = hasHeader ? table.rows[table.headerRowIndex] : [];
-  const dataRows = getDataRows(table.rows, hasHeader ? table.headerRowIndex + 1 : 0);
+  const dataRows = getDataRows({...table, hasHeader});
   const columns = describeColumns(headerCells, dataRows);
   const proposal = proposeColumnMapping(columns);
   const columnMapping = {...proposal.columnMapping, ...options.columnMapping};

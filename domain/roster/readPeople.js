@@ -1,4 +1,3 @@
-import {assertPersonCount} from '../files/fileLimits.js';
 import * as limits from '../limits.js';
 import {normalizeName} from '../names.js';
 import {isFilled, isInactiveStatus, isTotalLabel, parseKind, putFirstNameFirst} from './cellValues.js';
@@ -91,7 +90,6 @@ export function readPeople(dataRows, options) {
       skippedRows.push({rowNumber: row.rowNumber, name: person.name, ...problem});
     } else {
       peopleByIdentity.set(identityKey, person);
-      assertPersonCount(peopleByIdentity.size);
     }
   }
   return {people: [...peopleByIdentity.values()], skippedRows};

@@ -1,7 +1,7 @@
 // A table is `{sheetName, rows, headerRowIndex, hasHeader, isHeaderCertain}`. `sheetName` is null for text.
 import {detectFileFormat} from '../files/detectFileFormat.js';
 import {FileError} from '../files/FileError.js';
-import {assertByteCount} from '../files/fileLimits.js';
+import {assertByteCount, assertPersonCount} from '../files/fileLimits.js';
 import {MAX_ROSTER_FILE_BYTES} from '../limits.js';
 import {isFilled} from './cellValues.js';
 import {decodeText} from './decodeText.js';
@@ -9,21 +9,26 @@ import {findHeader} from './findHeader.js';
 import {readDelimitedRows, splitLines} from './readDelimitedRows.js';
 import {readWorkbookSheets} from './readWorkbookSheets.js';
 
-function hasContent(rows) {
-  return rows.some(cells => cells.some(isFilled));
+/** Returns `{rowNumber, cells}` for each non-blank row below the header. */
+export function getDataRows({rows, headerRowIndex, hasHeader}) {
+  return rows
+    .map((cells, index) => ({rowNumber: index + 1, cells}))
+    .slice(hasHeader ? headerRowIndex + 1 : 0)
+    .filter(({cells}) => cells.some(isFilled));
 }
 
 function createTables(sheets) {
-  const filledSheets = sheets.filter(({rows}) => hasContent(rows));
+  const filledSheets = sheets.filter(({rows}) => rows.some(cells => cells.some(isFilled)));
   if (filledSheets.length === 0) {
     throw new FileError('empty', 'roster has no non-blank cell');
   }
   const tables = filledSheets
     .map(sheet => ({...sheet, ...findHeader(sheet.rows)}))
-    .filter(({rows, headerRowIndex, hasHeader}) => !hasHeader || hasContent(rows.slice(headerRowIndex + 1)));
+    .filter(table => getDataRows(table).length > 0);
   if (tables.length === 0) {
     throw new FileError('headerOnly', 'roster has no row below its header');
   }
+  tables.forEach(table => assertPersonCount(getDataRows(table).length));
   return [
     ...tables.filter(table => table.isHeaderCertain),
     ...tables.filter(table => !table.isHeaderCertain),
