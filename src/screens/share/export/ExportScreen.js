@@ -6,6 +6,7 @@ import {showToast} from '../../../components/feedback/showToast';
 import {TopTabs} from '../../../components/headers/TopTabs';
 import {Footer} from '../../../components/layout/Footer';
 import {Screen} from '../../../components/layout/Screen';
+import {useSelection} from '../../../hooks/useSelection';
 import {selectProfiledPositions} from '../../../redux/selectors/positionSelectors';
 import {TaskProgress} from '../tasks/TaskProgress';
 import {useCountText} from '../useCountText';
@@ -13,7 +14,6 @@ import {EvaluationPicker} from './EvaluationPicker';
 import {ProfilePicker} from './ProfilePicker';
 import {useEvaluationFilters} from './useEvaluationFilters';
 import {useExport} from './useExport';
-import {useSelection} from './useSelection';
 
 const TABS = ['evaluations', 'profiles'];
 
@@ -25,10 +25,11 @@ export function ExportScreen({route}) {
   const [tab, setTab] = useState('evaluations');
   const filtering = useEvaluationFilters(positionId);
   const positions = useSelector(selectProfiledPositions);
-  const evaluationSelection = useSelection();
-  const positionSelection = useSelection(
-    positions.filter(({id}) => positionId !== null && id !== positionId),
-  );
+  const evaluationSelection = useSelection({isSelectedByDefault: true});
+  const positionSelection = useSelection({
+    isSelectedByDefault: positionId === null,
+    initialExceptions: positions.filter(({id}) => id === positionId),
+  });
   const {progress, errorMessage, startExport} = useExport();
 
   useEffect(() => {
