@@ -3,6 +3,7 @@
 import {calculateAdjustedScore, estimateEvaluatorOffsets} from './calibration.js';
 import {compareStrings, groupBy} from './collections.js';
 import {compareNames} from './names.js';
+import {rankEvaluations} from './ranking.js';
 import {calculateAverageScore} from './score.js';
 
 /** Of the evaluations with equal keys, only the newest counts towards a person's result. */
@@ -87,9 +88,9 @@ function rankPosition(personGroups, context) {
   const results = personGroups
     .map(personScores => createResult(personScores, position, context))
     .sort(compareResults);
-  results.forEach((result, index) => {
-    const previousResult = results[index - 1];
-    result.rank = result.averageScore === previousResult?.averageScore ? previousResult.rank : index + 1;
+  // Both arrays are sorted by score descending, so their indexes correspond.
+  rankEvaluations(results.map(({averageScore}) => ({score: averageScore}))).forEach(({rank}, index) => {
+    results[index].rank = rank;
   });
   return results;
 }

@@ -31,7 +31,12 @@ export class RequestLogController extends LogController {
 
   requestCompleted(error, request, reply) {
     request.log.info(
-      {req: request, statusCode: reply.statusCode, durationMs: Math.round(reply.elapsedTime), err: error},
+      {
+        req: request,
+        statusCode: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+        err: error ?? undefined,
+      },
       'request completed',
     );
   }

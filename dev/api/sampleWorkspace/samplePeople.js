@@ -2,7 +2,7 @@ import {TEST_LOGINS} from '../testLogins.js';
 import {CASHIER, LOCAL_POSITION, SALES_ASSOCIATE, STORE_MANAGER} from './sampleStandards.js';
 
 // `scoreOffset` is added to every rating that the member gives.
-export const HR_LEAD = {...TEST_LOGINS.compiler, scoreOffset: 0};
+const HR_LEAD = {...TEST_LOGINS.compiler, scoreOffset: 0};
 
 const STORES = [
   {
