@@ -50,3 +50,8 @@ export function isProfiled(position) {
 export function hasFacet(profile, facetId) {
   return profile.some(profileEntry => profileEntry.facetId === facetId);
 }
+
+/** Returns whether no `facetId` repeats among `entries`: a profile, a profileSnapshot or ratings. */
+export function hasUniqueFacets(entries) {
+  return new Set(entries.map(entry => entry.facetId)).size === entries.length;
+}

@@ -1,6 +1,6 @@
 import {canDeleteEvaluation, canEditEvaluation} from '@facetwise/domain/evaluations.js';
 import {normalizeName, sanitizeText} from '@facetwise/domain/names.js';
-import {createDraft, isLive} from '@facetwise/domain/records.js';
+import {createDraft, hasUniqueFacets, isLive} from '@facetwise/domain/records.js';
 import {createValidator} from '@facetwise/domain/schemas/createValidator.js';
 import {evaluationSchema} from '@facetwise/domain/schemas/phoneRecords.js';
 import {calculateScore, joinRatings} from '@facetwise/domain/score.js';
@@ -24,6 +24,16 @@ function normalizeEditableFields({ratings, comment, periodLabel, date}) {
 function findEditableEvaluation(state, id, status) {
   const evaluation = original(state).evaluations[id];
   return evaluation?.status === status && canEditEvaluation(evaluation, state.syncQueue) ? evaluation : null;
+}
+
+/** A draft that broke one of these rules would make every later backup fail validation. */
+function isDraftAllowed(state, draft) {
+  const {facets} = original(state);
+  return (
+    !findEvaluationError(draft) &&
+    hasUniqueFacets(draft.ratings) &&
+    draft.ratings.every(({facetId}) => facetId in facets)
+  );
 }
 
 function startDraft(state, {id, personId, timestamp}) {
@@ -66,7 +76,7 @@ export const evaluationsSlice = createSlice({
             ? findEditableEvaluation(state, payload.id, 'draft')
             : startDraft(state, payload);
         const updatedDraft = {...draft, ...normalizeEditableFields(payload)};
-        if (draft && !findEvaluationError(updatedDraft)) {
+        if (draft && isDraftAllowed(state, updatedDraft)) {
           state.evaluations[payload.id] = updatedDraft;
         }
       },

@@ -1,5 +1,5 @@
 import {normalizeName} from '@facetwise/domain/names.js';
-import {createPosition, isLive} from '@facetwise/domain/records.js';
+import {createPosition, hasUniqueFacets, isLive} from '@facetwise/domain/records.js';
 import {createValidator} from '@facetwise/domain/schemas/createValidator.js';
 import {positionTitleSchema, profileSchema} from '@facetwise/domain/schemas/fields.js';
 import {createSlice, original} from '@reduxjs/toolkit';
@@ -17,11 +17,10 @@ function isTitleAllowed(state, title, positionId) {
 }
 
 function isProfileAllowed(state, profile) {
-  const facetIds = profile.map(({facetId}) => facetId);
   return (
     !findProfileError(profile) &&
-    new Set(facetIds).size === facetIds.length &&
-    facetIds.every(facetId => isLive(state.facets[facetId]))
+    hasUniqueFacets(profile) &&
+    profile.every(({facetId}) => isLive(state.facets[facetId]))
   );
 }
 
@@ -43,8 +42,13 @@ export const positionsSlice = createSlice({
       reducer(state, {payload}) {
         const {id, sourcePositionId, timestamp} = payload;
         const title = normalizeName(payload.title);
-        const {profile = [], seedKey = null} = original(state).positions[sourcePositionId] ?? {};
-        if (!(id in state.positions) && isTitleAllowed(state, title, id)) {
+        // The profile of a deleted source may refer to deleted facets.
+        const {
+          profile = [],
+          seedKey = null,
+          deleted: isSourceDeleted,
+        } = original(state).positions[sourcePositionId] ?? {};
+        if (!isSourceDeleted && !(id in state.positions) && isTitleAllowed(state, title, id)) {
           state.positions[id] = createPosition({id, title, profile, seedKey, updatedAt: timestamp});
         }
       },
