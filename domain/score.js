@@ -54,13 +54,35 @@ export function calculateShare(weight, totalWeight) {
   return divideToOneDecimal(100 * weight, totalWeight);
 }
 
+/** Completing an evaluation stores `ratings` in profile order, so `expectedIndex` usually avoids the search. */
+function findRating(ratings, facetId, expectedIndex) {
+  const rating = ratings[expectedIndex];
+  return rating?.facetId === facetId ? rating : ratings.find(candidate => candidate.facetId === facetId);
+}
+
 /**
  * Adds `value` and `note` from `ratings` to each entry of `profile` (a position's profile or a
  * profileSnapshot). Ratings of facets outside `profile` are omitted.
  */
 export function joinRatings(profile, ratings) {
-  return profile.map(profileEntry => {
-    const rating = ratings.find(({facetId}) => facetId === profileEntry.facetId);
+  return profile.map((profileEntry, index) => {
+    const rating = findRating(ratings, profileEntry.facetId, index);
     return {...profileEntry, value: rating?.value ?? null, note: rating?.note ?? ''};
   });
+}
+
+/** Returns whether the `score` of an evaluation follows from its ratings. A draft has no score and no snapshot. */
+export function hasCorrectScore({status, score, profileSnapshot, ratings}) {
+  if (status === 'draft') {
+    return score === null && profileSnapshot.length === 0;
+  }
+  const weightedRatings = profileSnapshot.map(({facetId, weight}, index) => ({
+    weight,
+    value: findRating(ratings, facetId, index)?.value ?? null,
+  }));
+  return (
+    score !== null &&
+    weightedRatings.every(({value}) => value !== null) &&
+    score === calculateScore(weightedRatings)
+  );
 }

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import fc from 'fast-check';
-import {calculateAverageScore, calculateScore, calculateShare, joinRatings, subtractScores} from './score.js';
+import {
+  calculateAverageScore,
+  calculateScore,
+  calculateShare,
+  hasCorrectScore,
+  joinRatings,
+  subtractScores,
+} from './score.js';
+import {buildDraft, buildEvaluation} from './testing/builders.js';
 
 function zipRatings(weights, values) {
   return weights.map((weight, index) => ({weight, value: values[index]}));
@@ -92,5 +100,25 @@ describe('joinRatings', () => {
     assert.deepEqual(joinRatings([{facetId: 'teamwork', weight: 8}], ratings), [
       {facetId: 'teamwork', weight: 8, value: null, note: ''},
     ]);
+  });
+});
+
+describe('hasCorrectScore', () => {
+  const {ratings} = buildEvaluation();
+
+  it('accepts ratings in another order than the snapshot', () => {
+    assert.equal(hasCorrectScore(buildEvaluation({ratings: [...ratings].reverse(), score: 76})), true);
+  });
+
+  it('refuses a score that is off by a tenth', () => {
+    assert.equal(hasCorrectScore(buildEvaluation({score: 76.1})), false);
+  });
+
+  it('refuses the provisional score of a partly rated evaluation', () => {
+    assert.equal(hasCorrectScore(buildEvaluation({ratings: [ratings[0]], score: 90})), false);
+  });
+
+  it('refuses a draft that has a score', () => {
+    assert.equal(hasCorrectScore(buildDraft({score: 76})), false);
   });
 });

@@ -15,11 +15,11 @@ function reduceStateWithReports(state, action) {
 }
 
 /** Returns a store that starts from `preloadedState` and writes its changes to `platform.storage`. */
-export function createStore({platform, preloadedState, unreadableValues = new Map()}) {
+export function createStore({platform, preloadedState, unreadableKeys = new Set()}) {
   const stateWriter = createStateWriter({
     storage: platform.storage,
     storedState: preloadedState,
-    unreadableValues,
+    unreadableKeys,
     onStatusChange: hasWriteFailed => store.dispatch(setWriteStatus(hasWriteFailed)),
   });
   const {waitForStorage, retryWrite} = stateWriter;

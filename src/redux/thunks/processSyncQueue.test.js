@@ -171,7 +171,7 @@ describe('failures', () => {
 
   test('a rejected entry in the middle gets a notice, and the rest continue', async () => {
     const {evaluations} = buildEvaluatedRecords(3);
-    evaluations[1].score = 99;
+    evaluations[1].periodLabel = '';
     const phone = await startEvaluatorPhone(0, {evaluations});
 
     await submitAll(phone);

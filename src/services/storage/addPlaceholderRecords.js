@@ -1,5 +1,6 @@
 import {CATALOG_TEXTS} from '@facetwise/domain/catalog/catalogTexts.js';
 import {createCommonFacets} from '@facetwise/domain/catalog/createSeedRecords.js';
+import {pickLatestEvaluations} from '@facetwise/domain/ranking.js';
 import {createFacet, createPerson, createPosition, getLiveRecords} from '@facetwise/domain/records.js';
 
 /**
@@ -18,8 +19,18 @@ export function addPlaceholderRecords(state, language) {
     return `${CATALOG_TEXTS[language].unreadableRecordName} ${placeholderCount}`;
   }
 
-  for (const {personId, personKind, positionId} of evaluations) {
-    people[personId] ??= createPerson({id: personId, name: createName(), kind: personKind, positionId});
+  // The People list shows only live positions.
+  function getListedPositionId(positionId) {
+    return positions[positionId]?.deleted ? (getLiveRecords(positions)[0]?.id ?? positionId) : positionId;
+  }
+
+  for (const {personId, personKind, positionId} of pickLatestEvaluations(evaluations)) {
+    people[personId] ??= createPerson({
+      id: personId,
+      name: createName(),
+      kind: personKind,
+      positionId: getListedPositionId(positionId),
+    });
   }
   for (const {positionId} of [...getLiveRecords(people), ...evaluations]) {
     positions[positionId] ??= createPosition({

@@ -1,14 +1,24 @@
 import {splitIntoChunks} from '@facetwise/domain/collections.js';
 import {listChanges, serializeChanges} from './listChanges';
-import {getQuarantineKey, MAX_KEYS_PER_CALL} from './storageFormat';
+import {quarantineValue} from './quarantineValue';
+import {MAX_KEYS_PER_CALL} from './storageFormat';
 
 export const WRITE_RETRY_DELAY_MS = 3000;
+
+async function tryWrite(writeToStorage) {
+  try {
+    await writeToStorage();
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /**
  * Returns the serial queue through which all changes reach `storage`. `storedState` is what storage holds now.
  * `onStatusChange(hasWriteFailed)` is called when a write fails and when its retry succeeds.
  */
-export function createStateWriter({storage, storedState, unreadableValues, onStatusChange}) {
+export function createStateWriter({storage, storedState, unreadableKeys, onStatusChange}) {
   let writtenState = storedState;
   let latestState = storedState;
   let queueTail = Promise.resolve();
@@ -24,30 +34,21 @@ export function createStateWriter({storage, storedState, unreadableValues, onSta
     });
   }
 
-  async function tryWrite(entries) {
-    try {
-      await storage.setMany(entries);
-      return true;
-    } catch {
-      return false;
-    }
-  }
-
-  async function writeUntilStored(entries) {
-    if (await tryWrite(entries)) {
+  async function retryUntilStored(writeToStorage) {
+    if (await tryWrite(writeToStorage)) {
       return;
     }
     onStatusChange(true);
     do {
       await waitForRetry();
-    } while (!(await tryWrite(entries)));
+    } while (!(await tryWrite(writeToStorage)));
     onStatusChange(false);
   }
 
   async function quarantineUnreadableValues(changes) {
-    for (const {key} of changes.filter(change => unreadableValues.has(change.key))) {
-      await writeUntilStored({[getQuarantineKey(key)]: String(unreadableValues.get(key))});
-      unreadableValues.delete(key);
+    for (const {key} of changes.filter(change => unreadableKeys.has(change.key))) {
+      await retryUntilStored(() => quarantineValue(storage, key));
+      unreadableKeys.delete(key);
     }
   }
 
@@ -57,7 +58,7 @@ export function createStateWriter({storage, storedState, unreadableValues, onSta
     writtenState = latestState;
     await quarantineUnreadableValues(changes);
     for (const chunk of splitIntoChunks(changes, MAX_KEYS_PER_CALL)) {
-      await writeUntilStored(serializeChanges(chunk));
+      await retryUntilStored(() => storage.setMany(serializeChanges(chunk)));
     }
   }
 

@@ -8,8 +8,9 @@ function listCollectionChanges(collectionName, previousRecords = {}, nextRecords
   const removedIds = Object.keys(previousRecords).filter(id => nextRecords[id] === undefined);
   return [...changedIds, ...removedIds].map(id => {
     const value = nextRecords[id] ?? null;
-    const isErasure = value === null || (collectionName === 'people' && value.deleted);
-    return {key: getRecordKey(collectionName, id), value, isErasure};
+    // A record that arrives already deleted, as in a restore, is new: others may be about to refer to it.
+    const isDeletion = value === null || (value.deleted && id in previousRecords);
+    return {key: getRecordKey(collectionName, id), value, isDeletion};
   });
 }
 
@@ -17,7 +18,7 @@ function listCollectionChanges(collectionName, previousRecords = {}, nextRecords
  * Returns the `{key, value}` writes that turn `previousState` into `nextState`; a removal has the value null.
  *
  * Every prefix of the list leaves storage consistent: a record is written after the records that it refers to,
- * and erased before them. Singletons are last, so that `lastPullAt` is never ahead of the pulled records.
+ * and deleted before them. Singletons are last, so that `lastPullAt` is never ahead of the pulled records.
  */
 export function listChanges(previousState, nextState) {
   const recordChanges = COLLECTION_NAMES.flatMap(name =>
@@ -27,8 +28,8 @@ export function listChanges(previousState, nextState) {
     name => ({key: name, value: nextState[name]}),
   );
   return [
-    ...recordChanges.filter(change => !change.isErasure),
-    ...recordChanges.filter(change => change.isErasure).reverse(),
+    ...recordChanges.filter(change => !change.isDeletion),
+    ...recordChanges.filter(change => change.isDeletion).reverse(),
     ...singletonChanges,
   ];
 }

@@ -1,53 +1,37 @@
-import {
-  evaluationSchema,
-  facetSchema,
-  personSchema,
-  personTombstoneSchema,
-  positionSchema,
-} from '@facetwise/domain/schemas/phoneRecords.js';
+import * as recordSchemas from '@facetwise/domain/schemas/phoneRecords.js';
+import {hasCorrectScore} from '@facetwise/domain/score.js';
+import {createShapeCheck} from './createShapeCheck';
+import {connectionSchema, noticeSchema, queueEntrySchema, settingsSchema} from './storedSchemas';
 
-function getJsonType(value) {
-  if (value === null) {
-    return 'null';
-  }
-  return Array.isArray(value) ? 'array' : typeof value;
-}
+const isPerson = createShapeCheck(recordSchemas.personSchema);
+const isPersonTombstone = createShapeCheck(recordSchemas.personTombstoneSchema);
+const isEvaluation = createShapeCheck(recordSchemas.evaluationSchema);
 
-/** Checks only the types of top-level fields: full schema validation costs several times as much as parsing. */
-function createShapeCheck(schema) {
-  const fields = schema.required.map(name => {
-    const property = schema.properties[name];
-    return {name, types: [property.type ?? getJsonType(property.const)].flat()};
-  });
-  return record => fields.every(({name, types}) => types.includes(getJsonType(record[name])));
-}
-
-const isPerson = createShapeCheck(personSchema);
-const isPersonTombstone = createShapeCheck(personTombstoneSchema);
-
-const SHAPE_CHECKS = {
-  facets: createShapeCheck(facetSchema),
-  positions: createShapeCheck(positionSchema),
-  people: record => (record.deleted ? isPersonTombstone(record) : isPerson(record)),
-  evaluations: createShapeCheck(evaluationSchema),
+const VALUE_CHECKS = {
+  facets: createShapeCheck(recordSchemas.facetSchema),
+  positions: createShapeCheck(recordSchemas.positionSchema),
+  people: value => isPerson(value) || isPersonTombstone(value),
+  evaluations: value => isEvaluation(value) && hasCorrectScore(value),
+  syncQueue: createShapeCheck(queueEntrySchema),
+  syncNotices: createShapeCheck(noticeSchema),
+  settings: createShapeCheck(settingsSchema),
+  connection: createShapeCheck(connectionSchema),
 };
 
-function parseJsonObject(json) {
+function parseJson(json) {
   try {
-    const value = JSON.parse(json);
-    return getJsonType(value) === 'object' ? value : null;
+    return JSON.parse(json);
   } catch {
     return null;
   }
 }
 
-/** Returns the object in `json`, or null if it is unreadable. A singleton has no `recordId`. */
-export function parseStoredValue(json, collectionName, recordId) {
-  const record = parseJsonObject(json);
-  if (record === null || record.id !== recordId) {
-    return null;
-  }
-  const hasExpectedShape = SHAPE_CHECKS[collectionName]?.(record) ?? true;
+/**
+ * Returns the object in `json`, or null if it is unreadable. `stateName` is the name of its collection or singleton,
+ * and a singleton has no `recordId`.
+ */
+export function parseStoredValue(json, stateName, recordId) {
+  const value = parseJson(json);
   // Immer does not traverse frozen objects.
-  return hasExpectedShape ? Object.freeze(record) : null;
+  return VALUE_CHECKS[stateName](value) && value.id === recordId ? Object.freeze(value) : null;
 }

@@ -1,9 +1,12 @@
 import {splitIntoChunks} from '@facetwise/domain/collections.js';
 import {parseStoredValue} from './parseStoredValue';
+import {readEntries} from './readEntries';
 import {
   COLLECTION_NAMES,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
+  getQuarantineKey,
+  getRecordKey,
   MAX_KEYS_PER_CALL,
   parseRecordKey,
   SINGLETON_NAMES,
@@ -24,19 +27,19 @@ async function assertSupportedFormat(storage) {
   }
 }
 
-function addEntry({storedState, unreadableValues, tombstoneKeys}, key, json) {
+function addEntry({storedState, unreadableKeys, obsoleteKeys}, key, json) {
   const {collectionName, recordId} = parseRecordKey(key);
   const isSingleton = SINGLETON_NAMES.includes(key);
   if (!isSingleton && !COLLECTION_NAMES.includes(collectionName)) {
     return;
   }
   if (json === TOMBSTONE) {
-    tombstoneKeys.push(key);
+    obsoleteKeys.push(key);
     return;
   }
   const value = parseStoredValue(json, collectionName, recordId);
   if (value === null) {
-    unreadableValues.set(key, json);
+    unreadableKeys.add(key);
   } else if (isSingleton) {
     storedState[key] = value;
   } else {
@@ -44,9 +47,15 @@ function addEntry({storedState, unreadableValues, tombstoneKeys}, key, json) {
   }
 }
 
+/** Deleting a person erases the name, which a quarantined copy of their record may still contain. */
+function listErasedQuarantineKeys(keys, people) {
+  const keyPrefix = getQuarantineKey(getRecordKey('people', ''));
+  return keys.filter(key => key.startsWith(keyPrefix) && people[key.slice(keyPrefix.length)]?.deleted);
+}
+
 /**
  * Reads every record and never writes. Resolves to null if `storage` is empty, and otherwise to the parsed
- * `storedState`, the `unreadableValues` by key, and the `tombstoneKeys`.
+ * `storedState`, the `unreadableKeys`, and the `obsoleteKeys`, which can be removed.
  */
 export async function readStoredState(storage) {
   const keys = await storage.getAllKeys();
@@ -57,12 +66,13 @@ export async function readStoredState(storage) {
 
   const result = {
     storedState: Object.fromEntries(COLLECTION_NAMES.map(collectionName => [collectionName, {}])),
-    unreadableValues: new Map(),
-    tombstoneKeys: [],
+    unreadableKeys: new Set(),
+    obsoleteKeys: [],
   };
   for (const chunkKeys of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
-    const entries = await storage.getMany(chunkKeys);
+    const entries = await readEntries(storage, chunkKeys);
     chunkKeys.forEach(key => addEntry(result, key, entries[key]));
   }
+  result.obsoleteKeys.push(...listErasedQuarantineKeys(keys, result.storedState.people));
   return result;
 }

@@ -1,0 +1,30 @@
+import storedValues from './fixtures/storage-format-1.json';
+import {parseStoredValue} from './parseStoredValue';
+
+test.each(['', '{"id":"ana","na', '[]', '7', '{}'])('the text %j is unreadable', json => {
+  expect(parseStoredValue(json, 'people', 'ana')).toBeNull();
+});
+
+test.each([
+  ['people/ana', '"id":"ana"', '"id":"li"'],
+  ['people/ana', '"name":', '"nane":'],
+  ['people/ana', '"employee"', '"emplo"'],
+  ['facets/safety', '"Spots hazards."', '{}'],
+  ['positions/barista', '"weight":8', '"weight":80'],
+  ['positions/barista', '"weight":8', '"weight":"8"'],
+  ['positions/barista', '"profile":[', '"profile":[null,'],
+  ['evaluations/draft', '"value":55', '"value":5.5'],
+  ['evaluations/draft', '"note":""', '"note":null'],
+  ['evaluations/draft', '"status":"draft"', '"status":"complete"'],
+  ['evaluations/complete', '"facetName":"Safety"', '"facetName":7'],
+  ['evaluations/complete', '"date":"2026-12-14"', '"date":"2026-1"'],
+  ['evaluations/complete', '"score":76', '"score":null'],
+  ['evaluations/complete', '"score":76', '"score":36'],
+  ['evaluations/complete', '"value":90', '"value":10'],
+  ['syncQueue/pending', '"sequenceNumber":1', '"sequenceNumber":null'],
+  ['settings', '"language":"pt"', '"language":"px"'],
+  ['connection', '"role":"compiler"', '"role":7'],
+])('%s is unreadable when %s becomes %s', (key, intactText, damagedText) => {
+  const json = JSON.stringify(storedValues[key]).replace(intactText, damagedText);
+  expect(parseStoredValue(json, ...key.split('/'))).toBeNull();
+});
