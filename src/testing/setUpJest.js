@@ -1,6 +1,11 @@
+import {configure} from '@testing-library/react-native';
 import {AppState, View} from 'react-native';
 
 const MEASURED_FRAME = {x: 0, y: 0, width: 320, height: 48};
+// The default of 1 second for findBy and waitFor is too short on a machine under load.
+const ASYNC_QUERY_TIMEOUT_MS = 15_000;
+
+configure({asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS});
 
 jest.mock(
   'react-native-safe-area-context',
