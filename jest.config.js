@@ -26,6 +26,7 @@ function createProject(platformName) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   projects: [createProject('ios'), createProject('android')],
   testTimeout: TEST_TIMEOUT_MS,
 };

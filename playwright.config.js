@@ -5,6 +5,7 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/setUpPreview.js',
   forbidOnly: true,
   reporter: 'list',
+  workers: 2,
   timeout: 90_000,
   expect: {timeout: 10_000},
   projects: [
