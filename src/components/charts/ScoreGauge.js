@@ -1,9 +1,12 @@
 import {MAX_RATING} from '@facetwise/domain/limits.js';
+import {useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useEntranceAnimation} from '../../hooks/useEntranceAnimation';
+import {useFormatters} from '../../hooks/useFormatters';
 import {useTheme} from '../../hooks/useTheme';
+import {ReducedMotionContext} from '../../providers/ReducedMotionProvider';
 import {Caption} from '../text/Caption';
 import {ScoreText} from '../text/ScoreText';
 
@@ -27,17 +30,34 @@ function Arc({fraction, color}) {
   );
 }
 
-const AnimatedArc = Animated.createAnimatedComponent(Arc);
+// Animated cannot compute a path, so each frame is a render.
+function AnimatedArc({fraction, color}) {
+  const animatedProgress = useEntranceAnimation({durationMs: 700, useNativeDriver: false});
+  const isMotionReduced = useContext(ReducedMotionContext);
+  const [progress, setProgress] = useState(0);
+
+  useEffect(() => {
+    const listenerId = animatedProgress.addListener(({value}) => setProgress(value));
+    return () => animatedProgress.removeListener(listenerId);
+  }, [animatedProgress]);
+
+  return <Arc fraction={isMotionReduced ? fraction : fraction * progress} color={color} />;
+}
 
 export function ScoreGauge({score}) {
   const {t} = useTranslation();
-  const progress = useEntranceAnimation({durationMs: 700, useNativeDriver: false});
-  const fraction = progress.interpolate({inputRange: [0, 1], outputRange: [0, score / MAX_RATING]});
+  const {formatScore} = useFormatters();
+
   return (
-    <View accessible style={styles.gauge}>
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatScore(score)} ${t('results.result.outOf')}`}
+      style={styles.gauge}
+    >
       <Svg width={2 * CENTER} height={CENTER + STROKE_WIDTH / 2}>
         <Arc fraction={1} color="track" />
-        <AnimatedArc fraction={fraction} color="primaryText" />
+        <AnimatedArc fraction={score / MAX_RATING} color="primaryText" />
       </Svg>
       <View style={styles.texts}>
         <ScoreText variant="display" score={score} maxFontSizeMultiplier={1} />
