@@ -1,4 +1,4 @@
-import {getCalendarDate, parseCalendarDate} from '@facetwise/domain/dates.js';
+import {getCalendarDate, isCalendarDate, parseCalendarDate} from '@facetwise/domain/dates.js';
 import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../hooks/usePlatform';
 import {useTheme} from '../../hooks/useTheme';
@@ -9,6 +9,15 @@ export function CalendarDatePicker({label, value, onChange}) {
   const {i18n} = useTranslation();
   const {isDark} = useTheme();
   const {DatePicker} = usePlatform();
+
+  function handleDateChange(date) {
+    const calendarDate = getCalendarDate(date);
+    // The year wheel reaches years before 1000, which no record can store.
+    if (isCalendarDate(calendarDate)) {
+      onChange(calendarDate);
+    }
+  }
+
   return (
     <Column align="center">
       <DatePicker
@@ -16,7 +25,7 @@ export function CalendarDatePicker({label, value, onChange}) {
         date={parseCalendarDate(value)}
         language={i18n.language}
         isDark={isDark}
-        onDateChange={date => onChange(getCalendarDate(date))}
+        onDateChange={handleDateChange}
       />
     </Column>
   );

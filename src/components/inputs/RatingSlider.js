@@ -1,5 +1,6 @@
 import {MAX_RATING, MIN_RATING, RATING_STEP} from '@facetwise/domain/limits.js';
 import Slider from '@react-native-community/slider';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE, SPACING} from '../../constants/sizes';
@@ -20,6 +21,23 @@ export function RatingSlider({label, value, isDragging, onDrag, onChange}) {
   const {colors} = useTheme();
   const thumbValue = value ?? UNRATED_THUMB_VALUE;
   const fillColor = value === null && !isDragging ? colors.track : colors.primaryText;
+  const isSliding = useRef(false);
+
+  function handleSlidingStart() {
+    isSliding.current = true;
+  }
+
+  // A hardware keyboard or an assistive service changes the value with no `onSlidingComplete` to follow.
+  function handleValueChange(newValue) {
+    const reportValue = isSliding.current ? onDrag : onChange;
+    reportValue(roundToStep(newValue));
+  }
+
+  function handleSlidingComplete(finalValue) {
+    isSliding.current = false;
+    onChange(roundToStep(finalValue));
+  }
+
   return (
     <Adjustable
       label={label}
@@ -43,8 +61,9 @@ export function RatingSlider({label, value, isDragging, onDrag, onChange}) {
         thumbTintColor={fillColor}
         minimumTrackTintColor={fillColor}
         maximumTrackTintColor={colors.track}
-        onValueChange={draggedValue => onDrag(roundToStep(draggedValue))}
-        onSlidingComplete={finalValue => onChange(roundToStep(finalValue))}
+        onSlidingStart={handleSlidingStart}
+        onValueChange={handleValueChange}
+        onSlidingComplete={handleSlidingComplete}
         style={styles.slider}
       />
     </Adjustable>
