@@ -1,5 +1,5 @@
 import {createFileName} from '@facetwise/domain/files/fileNames.js';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../components/feedback/showToast';
 import {usePlatform} from './usePlatform';
@@ -9,8 +9,13 @@ export function usePdfSharing() {
   const {t} = useTranslation();
   const {sharing} = usePlatform();
   const [isSharing, setIsSharing] = useState(false);
+  const isInFlight = useRef(false);
 
   async function sharePdf({html, labels, date}) {
+    if (isInFlight.current) {
+      return;
+    }
+    isInFlight.current = true;
     setIsSharing(true);
     try {
       await sharing.sharePdf({
@@ -21,6 +26,7 @@ export function usePdfSharing() {
     } catch {
       showToast(t('report.pdf.failed'), 'error');
     } finally {
+      isInFlight.current = false;
       setIsSharing(false);
     }
   }
