@@ -29,6 +29,12 @@ function LoadedApp() {
 /** `platform` gives access to the device. See platform/createNativePlatform.js. */
 export function App({platform}) {
   const {store, error, retryLoad} = useLoadedStore(platform);
+
+  // Exports hold names and scores. They outlive the share sheet, because the receiving app reads them later.
+  useEffect(() => {
+    platform.sharing.deleteOldFiles();
+  }, [platform]);
+
   return (
     <PlatformProvider platform={platform}>
       {store ? (

@@ -1,7 +1,8 @@
 import {createContext, useEffect, useMemo} from 'react';
-import {Appearance, StatusBar, useColorScheme, useWindowDimensions} from 'react-native';
+import {StatusBar, useColorScheme, useWindowDimensions} from 'react-native';
 import {DARK_COLORS, LIGHT_COLORS} from '../constants/colors';
 import {SPACING} from '../constants/sizes';
+import {usePlatform} from '../hooks/usePlatform';
 
 const GUTTER_WIDTH_RATIO = 0.04;
 /** Window width, in points per unit of font scale, below which side-by-side layouts are stacked. */
@@ -11,6 +12,7 @@ export const ThemeContext = createContext(null);
 
 /** `appearance` is system, light or dark. */
 export function ThemeProvider({appearance, children}) {
+  const platform = usePlatform();
   const systemScheme = useColorScheme();
   const {width, fontScale} = useWindowDimensions();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
@@ -23,8 +25,8 @@ export function ThemeProvider({appearance, children}) {
 
   // Applies the override to native views too: the keyboard, the share sheet and the system bars.
   useEffect(() => {
-    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
-  }, [appearance]);
+    platform.appearance.setOverride(appearance);
+  }, [appearance, platform]);
 
   return (
     <ThemeContext value={theme}>

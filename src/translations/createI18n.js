@@ -11,6 +11,8 @@ export function createI18n(language) {
     fallbackLng: DEFAULT_LANGUAGE,
     resources: {en: {translation: en}, pt: {translation: pt}, es: {translation: es}},
     initAsync: false,
+    saveMissing: __DEV__,
+    missingKeyHandler: (_languages, _namespace, key) => console.error(`Missing translation key: ${key}`),
     // Text components do not interpret markup. Code that builds HTML escapes the translated string.
     interpolation: {escapeValue: false},
   });
