@@ -1,12 +1,10 @@
-import {isDraft, isScored} from '../evaluations.js';
+import {isScored} from '../evaluations.js';
 
-/**
- * Returns done, draft or notStarted for one person's `evaluations`. A draft counts whatever its period, because it
- * is unfinished work in any case.
- */
+/** Returns done, draft or notStarted for those of one person's `evaluations` that are in `periodLabel`. */
 export function getPeriodProgress(evaluations, periodLabel) {
-  if (evaluations.some(evaluation => isScored(evaluation) && evaluation.periodLabel === periodLabel)) {
-    return 'done';
+  const periodEvaluations = evaluations.filter(evaluation => evaluation.periodLabel === periodLabel);
+  if (periodEvaluations.length === 0) {
+    return 'notStarted';
   }
-  return evaluations.some(isDraft) ? 'draft' : 'notStarted';
+  return periodEvaluations.some(isScored) ? 'done' : 'draft';
 }
