@@ -1,9 +1,11 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {MenuSheet} from '../../components/sheets/MenuSheet';
 import {joinDetails} from '../../components/text/joinDetails';
 import {useOpenSheet} from '../../hooks/useOpenSheet';
 import {shareWorkspaceCsv} from '../../redux/thunks/shareWorkspaceCsv';
+import {ApiError} from '../../services/api/ApiError';
 import {useFileTask} from '../share/tasks/useFileTask';
 import {useSummaryPdf} from './useSummaryPdf';
 
@@ -14,15 +16,24 @@ export function useReportExport({summary, filters, sourceName}) {
   const openSheet = useOpenSheet();
   const shareSummaryPdf = useSummaryPdf({summary, filters, sourceName});
   const {progress, errorMessage, runTask} = useFileTask();
+  const [apiErrorCode, setApiErrorCode] = useState(null);
   const submittedCount = summary?.statusCounts.submitted ?? 0;
 
-  function shareCsv() {
+  async function shareCsv(reportProgress) {
     const options = {
       filters,
       expectedCount: submittedCount,
       subject: joinDetails(sourceName, filters.periodLabel),
     };
-    runTask(reportProgress => dispatch(shareWorkspaceCsv({...options, reportProgress})), 'shareFailed');
+    setApiErrorCode(null);
+    try {
+      await dispatch(shareWorkspaceCsv({...options, reportProgress}));
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        throw error;
+      }
+      setApiErrorCode(error.code);
+    }
   }
 
   function openMenu() {
@@ -37,7 +48,7 @@ export function useReportExport({summary, filters, sourceName}) {
         icon: 'table-large',
         label: t('report.export.csv'),
         description: t('report.export.csvDescription', {count: submittedCount}),
-        onPress: shareCsv,
+        onPress: () => runTask(shareCsv, 'shareFailed'),
       },
     ];
     openSheet(<MenuSheet title={t('results.ranking.export')} items={items} />);
@@ -48,5 +59,5 @@ export function useReportExport({summary, filters, sourceName}) {
     label: t('results.ranking.export'),
     onPress: openMenu,
   };
-  return {exportAction, progress, errorMessage};
+  return {exportAction, progress, errorMessage: apiErrorCode ? t(`apiErrors.${apiErrorCode}`) : errorMessage};
 }
