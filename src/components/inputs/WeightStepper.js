@@ -3,12 +3,13 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../text/AppText';
 import {Adjustable} from './Adjustable';
 
-export function WeightStepper({label, weight, onChange}) {
+/** `valueText` is what a screen reader announces for `weight`. */
+export function WeightStepper({label, weight, valueText, onChange}) {
   return (
     <Adjustable
       label={label}
       value={weight}
-      valueText={String(weight)}
+      valueText={valueText}
       minimum={MIN_WEIGHT}
       maximum={MAX_WEIGHT}
       step={1}

@@ -8,6 +8,7 @@ import {StatusChip} from '../../../components/chips/StatusChip';
 import {Row} from '../../../components/layout/Row';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Caption} from '../../../components/text/Caption';
+import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
 import {useDraftProgressText} from '../../../hooks/useDraftProgressText';
@@ -27,7 +28,7 @@ export const PersonRow = memo(function PersonRow({person, latestEvaluation, draf
     ? formatShortDate(latestEvaluation.date)
     : t('evaluator.people.notEvaluated');
   const subtitle = joinDetails(t(`common.kind.${person.kind}`), draftProgressText ?? latestDateText);
-  const identification = joinDetails(person.team, person.externalId);
+  const identification = formatIdentification(person);
 
   return (
     <ListRow

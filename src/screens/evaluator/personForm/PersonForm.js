@@ -1,15 +1,16 @@
 import {MAX_EXTERNAL_ID_LENGTH, MAX_PERSON_NAME_LENGTH, MAX_TEAM_LENGTH} from '@facetwise/domain/limits.js';
+import {getNameKey, normalizeName} from '@facetwise/domain/names.js';
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, useFormik} from 'formik';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector, useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {object, string} from 'yup';
 import {Button} from '../../../components/buttons/Button';
-import {showToast} from '../../../components/feedback/showToast';
 import {createNameFieldSchema} from '../../../components/inputs/fieldSchemas';
 import {FormFooter} from '../../../components/layout/FormFooter';
 import {ConfirmationSheet} from '../../../components/sheets/ConfirmationSheet';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {selectTeamFilter} from '../../../redux/selectors/peopleListSelectors';
@@ -36,11 +37,17 @@ function getFormValues({name = '', kind, positionId, externalId, team}) {
   return {name, kind, positionId, externalId: externalId ?? '', team: team ?? ''};
 }
 
+function hasChanges(person, values) {
+  return Object.entries(getFormValues(person)).some(
+    ([fieldName, value]) => normalizeName(values[fieldName]) !== value,
+  );
+}
+
 /** Edits `person`, or adds one if `person` is null. */
 export function PersonForm({person, initialKind, positions}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const store = useStore();
   const openSheet = useOpenSheet();
   const team = useSelector(selectTeamFilter);
@@ -55,8 +62,13 @@ export function PersonForm({person, initialKind, positions}) {
   const releaseGuard = useUnsavedChangesGuard(form.dirty);
 
   function savePerson(values) {
-    dispatch(person ? updatePerson({id: person.id, ...values}) : addPerson(values));
-    showToast(person ? t('evaluator.personForm.saved') : t('evaluator.personForm.added'));
+    const isSaved = person
+      ? !hasChanges(person, values) ||
+        dispatchChange(updatePerson({id: person.id, ...values}), t('evaluator.personForm.saved'))
+      : dispatchChange(addPerson(values), t('evaluator.personForm.added'));
+    if (!isSaved) {
+      return;
+    }
     if (isAddingAnother.current) {
       form.resetForm({values: {...values, name: '', externalId: ''}});
     } else {
@@ -66,7 +78,10 @@ export function PersonForm({person, initialKind, positions}) {
   }
 
   function handleSubmit(values) {
-    const hasNewNameOrPosition = values.name !== person?.name || values.positionId !== person.positionId;
+    const hasNewNameOrPosition =
+      !person ||
+      getNameKey(values.name) !== getNameKey(person.name) ||
+      values.positionId !== person.positionId;
     if (!hasNewNameOrPosition || !selectHasNamesake(store.getState(), {id: person?.id, ...values})) {
       savePerson(values);
       return;

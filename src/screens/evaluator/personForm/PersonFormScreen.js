@@ -7,6 +7,7 @@ import {Screen} from '../../../components/layout/Screen';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useProfileChooser} from '../../../hooks/useProfileChooser';
 import {AutomaticBack} from '../../../navigation/AutomaticBack';
+import {selectCanEditRecord} from '../../../redux/selectors/permissionSelectors';
 import {selectPerson, selectPersonCount} from '../../../redux/selectors/personSelectors';
 import {selectPositions} from '../../../redux/selectors/positionSelectors';
 import {PersonForm} from './PersonForm';
@@ -17,6 +18,7 @@ export function PersonFormScreen({route}) {
   const {t} = useTranslation();
   const {formatCount} = useFormatters();
   const person = useSelector(state => selectPerson(state, personId));
+  const canEdit = useSelector(state => selectCanEditRecord(state, person));
   const personCount = useSelector(selectPersonCount);
   // An imported person can keep an unprofiled position.
   const positions = useSelector(selectPositions).filter(
@@ -24,7 +26,7 @@ export function PersonFormScreen({route}) {
   );
   const choosePositionToProfile = useProfileChooser();
 
-  if (personId && !person) {
+  if (personId && !canEdit) {
     return <AutomaticBack />;
   }
 

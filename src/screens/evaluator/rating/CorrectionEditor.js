@@ -1,10 +1,9 @@
 import {countRatedFacets, getScoredFacets} from '@facetwise/domain/evaluations.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {Button} from '../../../components/buttons/Button';
-import {showToast} from '../../../components/feedback/showToast';
 import {Footer} from '../../../components/layout/Footer';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {correctEvaluation} from '../../../redux/slices/evaluationsSlice';
 import {RatingForm} from './RatingForm';
@@ -14,17 +13,18 @@ import {useEvaluationFields} from './useEvaluationFields';
 export function CorrectionEditor({evaluation}) {
   const {t, i18n} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const editor = useEvaluationFields(evaluation);
   const releaseGuard = useUnsavedChangesGuard(editor.isEdited);
   const profile = getScoredFacets(evaluation, i18n.language);
   const unratedCount = profile.length - countRatedFacets(profile, editor.fields.ratings);
 
   function handleSave() {
-    dispatch(correctEvaluation({id: evaluation.id, ...editor.fields}));
-    showToast(t('evaluator.rating.correctionSaved'));
-    releaseGuard();
-    navigation.goBack();
+    const action = correctEvaluation({id: evaluation.id, ...editor.fields});
+    if (dispatchChange(action, t('evaluator.rating.correctionSaved'))) {
+      releaseGuard();
+      navigation.goBack();
+    }
   }
 
   return (

@@ -3,10 +3,11 @@ import {countRatedFacets} from '@facetwise/domain/evaluations.js';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Button} from '../../../components/buttons/Button';
 import {showToast} from '../../../components/feedback/showToast';
 import {Footer} from '../../../components/layout/Footer';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectCurrentPeriodLabel} from '../../../redux/selectors/evaluationSelectors';
 import {completeEvaluation, saveDraft} from '../../../redux/slices/evaluationsSlice';
@@ -17,7 +18,7 @@ import {useEvaluationFields} from './useEvaluationFields';
 export function DraftEditor({evaluationId, draft, person, profile, initialPeriodLabel}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const currentPeriodLabel = useSelector(selectCurrentPeriodLabel);
   const editor = useEvaluationFields(
     draft ?? {
@@ -32,9 +33,9 @@ export function DraftEditor({evaluationId, draft, person, profile, initialPeriod
 
   useEffect(() => {
     if (isEdited) {
-      dispatch(saveDraft({id: evaluationId, personId: person.id, ...fields}));
+      dispatchChange(saveDraft({id: evaluationId, personId: person.id, ...fields}));
     }
-  }, [dispatch, evaluationId, fields, isEdited, person.id]);
+  }, [dispatchChange, evaluationId, fields, isEdited, person.id]);
 
   function handleSaveDraft() {
     if (draft) {
@@ -44,8 +45,9 @@ export function DraftEditor({evaluationId, draft, person, profile, initialPeriod
   }
 
   function handleComplete() {
-    dispatch(completeEvaluation({id: evaluationId}));
-    navigation.replace(ROUTES.EVALUATION_RESULT, {evaluationId, shouldOfferNextPerson: true});
+    if (dispatchChange(completeEvaluation({id: evaluationId}))) {
+      navigation.replace(ROUTES.EVALUATION_RESULT, {evaluationId, shouldOfferNextPerson: true});
+    }
   }
 
   return (

@@ -33,10 +33,12 @@ export function RatingForm({editor, profile, personKind}) {
   }
 
   function renderFacetCard({item: {facetId, facetName, weight, value, note}}) {
+    // A restored evaluation can name a facet that this phone has no record of.
+    const facet = facetsById[facetId] ?? {id: facetId};
     return (
       <FacetRatingCard
-        facet={facetsById[facetId]}
-        name={facetName ?? facetsById[facetId].name}
+        facet={facet}
+        name={facetName ?? facet.name}
         share={calculateShare(weight, totalWeight)}
         value={value}
         note={note}

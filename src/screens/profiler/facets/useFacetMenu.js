@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useStore} from 'react-redux';
-import {showToast} from '../../../components/feedback/showToast';
+import {useStore} from 'react-redux';
 import {ConfirmationSheet} from '../../../components/sheets/ConfirmationSheet';
 import {DeletionSheet} from '../../../components/sheets/DeletionSheet';
 import {MenuSheet} from '../../../components/sheets/MenuSheet';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {selectPositionsUsingFacet} from '../../../redux/selectors/positionSelectors';
 import {deleteFacet, setFacetHidden} from '../../../redux/slices/facetsSlice';
@@ -12,13 +12,15 @@ import {selectFacetLockReasonKey} from './selectFacetLockReasonKey';
 /** Returns a function that opens the menu of a facet: hide or unhide, and delete. */
 export function useFacetMenu() {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const store = useStore();
   const openSheet = useOpenSheet();
 
   function toggleHidden({id, hidden}) {
-    dispatch(setFacetHidden({id, hidden: !hidden}));
-    showToast(hidden ? t('profiler.facets.unhidden') : t('profiler.facets.hidden'));
+    dispatchChange(
+      setFacetHidden({id, hidden: !hidden}),
+      hidden ? t('profiler.facets.unhidden') : t('profiler.facets.hidden'),
+    );
   }
 
   function refuseDeletion(facet, positions) {
@@ -34,16 +36,11 @@ export function useFacetMenu() {
   }
 
   function confirmDeletion({id, name}) {
-    function handleConfirm() {
-      dispatch(deleteFacet({id}));
-      showToast(t('profiler.facets.deleted'));
-    }
-
     openSheet(
       <DeletionSheet
         title={t('common.deleteNamed', {name})}
         message={t('profiler.facets.deleteMessage')}
-        onConfirm={handleConfirm}
+        onConfirm={() => dispatchChange(deleteFacet({id}), t('profiler.facets.deleted'))}
       />,
     );
   }

@@ -1,27 +1,29 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {Button} from '../../../components/buttons/Button';
 import {Card} from '../../../components/cards/Card';
-import {showToast} from '../../../components/feedback/showToast';
 import {CheckboxRow} from '../../../components/inputs/CheckboxRow';
 import {PositionField} from '../../../components/inputs/PositionField';
 import {Footer} from '../../../components/layout/Footer';
 import {CardList} from '../../../components/lists/CardList';
+import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {reassignPeople} from '../../../redux/slices/peopleSlice';
 
 export function ReassignmentForm({people, targetPositions}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const [positionId, setPositionId] = useState(targetPositions.length === 1 ? targetPositions[0].id : null);
   const [isExcludedById, setIsExcludedById] = useState({});
   const personIds = people.map(person => person.id).filter(personId => !isExcludedById[personId]);
   const isIncomplete = positionId === null || personIds.length === 0;
 
   function handleSubmit() {
-    dispatch(reassignPeople({personIds, positionId}));
-    showToast(t('profiler.reassign.moved', {count: personIds.length}));
+    dispatchChange(
+      reassignPeople({personIds, positionId}),
+      t('profiler.reassign.moved', {count: personIds.length}),
+    );
   }
 
   return (
@@ -31,7 +33,7 @@ export function ReassignmentForm({people, targetPositions}) {
         renderRow={person => (
           <CheckboxRow
             title={person.name}
-            subtitle={joinDetails(t(`common.kind.${person.kind}`), person.team, person.externalId)}
+            subtitle={joinDetails(t(`common.kind.${person.kind}`), formatIdentification(person))}
             isChecked={!isExcludedById[person.id]}
             onChange={isChecked => setIsExcludedById({...isExcludedById, [person.id]: !isChecked})}
           />

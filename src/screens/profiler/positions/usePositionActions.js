@@ -2,8 +2,9 @@ import {MAX_POSITION_TITLE_LENGTH} from '@facetwise/domain/limits.js';
 import {createUniqueName, getNameKey} from '@facetwise/domain/names.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useStore} from 'react-redux';
+import {useStore} from 'react-redux';
 import {MenuSheet} from '../../../components/sheets/MenuSheet';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectCanEditRecord} from '../../../redux/selectors/permissionSelectors';
@@ -15,7 +16,7 @@ import {usePositionDeletion} from './usePositionDeletion';
 export function usePositionActions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const store = useStore();
   const openSheet = useOpenSheet();
   const requestDeletion = usePositionDeletion();
@@ -25,8 +26,10 @@ export function usePositionActions() {
   }
 
   function addAndOpenPosition(fields) {
-    const {payload} = dispatch(addPosition(fields));
-    navigation.push(ROUTES.POSITION_PROFILE, {positionId: payload.id});
+    const action = addPosition(fields);
+    if (dispatchChange(action)) {
+      navigation.push(ROUTES.POSITION_PROFILE, {positionId: action.payload.id});
+    }
   }
 
   function promptNewPosition(initialTitle) {
@@ -61,7 +64,9 @@ export function usePositionActions() {
         title={t('profiler.positions.rename')}
         positionId={position.id}
         initialValue={position.title}
-        onSubmit={title => dispatch(renamePosition({id: position.id, title}))}
+        onSubmit={title =>
+          title !== position.title && dispatchChange(renamePosition({id: position.id, title}))
+        }
       />,
     );
   }

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useStore} from 'react-redux';
-import {showToast} from '../../../components/feedback/showToast';
+import {useStore} from 'react-redux';
 import {ConfirmationSheet} from '../../../components/sheets/ConfirmationSheet';
 import {DeletionSheet} from '../../../components/sheets/DeletionSheet';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectCanEditRecord} from '../../../redux/selectors/permissionSelectors';
@@ -14,7 +14,7 @@ import {deletePosition} from '../../../redux/slices/positionsSlice';
 export function usePositionDeletion() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const store = useStore();
   const openSheet = useOpenSheet();
 
@@ -31,16 +31,11 @@ export function usePositionDeletion() {
   }
 
   function confirmDeletion({id, title}) {
-    function handleConfirm() {
-      dispatch(deletePosition({id}));
-      showToast(t('profiler.deletion.done'));
-    }
-
     openSheet(
       <DeletionSheet
         title={t('common.deleteNamed', {name: title})}
         message={t('profiler.deletion.message')}
-        onConfirm={handleConfirm}
+        onConfirm={() => dispatchChange(deletePosition({id}), t('profiler.deletion.done'))}
       />,
     );
   }

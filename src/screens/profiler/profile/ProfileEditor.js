@@ -3,7 +3,6 @@ import {MAX_PROFILE_FACET_COUNT} from '@facetwise/domain/limits.js';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import {Button} from '../../../components/buttons/Button';
 import {LinkButton} from '../../../components/buttons/LinkButton';
 import {showToast} from '../../../components/feedback/showToast';
@@ -11,6 +10,7 @@ import {SectionHeader} from '../../../components/headers/SectionHeader';
 import {Column} from '../../../components/layout/Column';
 import {Footer} from '../../../components/layout/Footer';
 import {CardList} from '../../../components/lists/CardList';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {ROUTES} from '../../../navigation/routeNames';
 import {saveProfile} from '../../../redux/slices/positionsSlice';
@@ -21,11 +21,13 @@ import {useProfileDraft} from './useProfileDraft';
 export function ProfileEditor({position, addedFacetId}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const {profile, facets, hasChanges, addFacet, addLeadingFacet, removeFacet, setWeight, replaceProfile} =
     useProfileDraft(position.profile);
   const releaseGuard = useUnsavedChangesGuard(hasChanges);
   const suggestedProfile = getSuggestedProfile(position.seedKey);
+  const isFull = profile.length >= MAX_PROFILE_FACET_COUNT;
+  const limitMessage = t('profiler.profile.limitReached', {maxCount: MAX_PROFILE_FACET_COUNT});
 
   useEffect(() => {
     if (addedFacetId) {
@@ -36,19 +38,19 @@ export function ProfileEditor({position, addedFacetId}) {
   function toggleFacet(facetId, isChecked) {
     if (!isChecked) {
       removeFacet(facetId);
-    } else if (profile.length < MAX_PROFILE_FACET_COUNT) {
+    } else if (!isFull) {
       addFacet(facetId);
     } else {
-      showToast(t('profiler.profile.limitReached', {maxCount: MAX_PROFILE_FACET_COUNT}), 'error');
+      showToast(limitMessage, 'error');
     }
   }
 
   function handleSave() {
     const sortedProfile = [...profile].sort((first, second) => second.weight - first.weight);
-    dispatch(saveProfile({id: position.id, profile: sortedProfile}));
-    showToast(t('profiler.profile.saved'));
-    releaseGuard();
-    navigation.goBack();
+    if (dispatchChange(saveProfile({id: position.id, profile: sortedProfile}), t('profiler.profile.saved'))) {
+      releaseGuard();
+      navigation.goBack();
+    }
   }
 
   const header = (
@@ -91,7 +93,7 @@ export function ProfileEditor({position, addedFacetId}) {
           />
         )}
       />
-      <Footer hint={profile.length === 0 && t('profiler.profile.emptyHint')}>
+      <Footer hint={profile.length === 0 ? t('profiler.profile.emptyHint') : isFull && limitMessage}>
         <Button label={t('common.save')} isDisabled={profile.length === 0} onPress={handleSave} />
       </Footer>
     </>

@@ -1,14 +1,17 @@
+import {calculateShare, calculateTotalWeight} from '@facetwise/domain/score.js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {CheckboxRow} from '../../../components/inputs/CheckboxRow';
 import {WeightStepper} from '../../../components/inputs/WeightStepper';
 import {Row} from '../../../components/layout/Row';
 import {SPACING} from '../../../constants/sizes';
+import {useFormatters} from '../../../hooks/useFormatters';
 import {useTheme} from '../../../hooks/useTheme';
 import {ShareLabel} from './ShareLabel';
 
 export function ProfileFacetRow({facet, profile, onToggle, onWeightChange}) {
   const {t} = useTranslation();
+  const {formatPercentage} = useFormatters();
   const {isCompact} = useTheme();
   const entryIndex = profile.findIndex(({facetId}) => facetId === facet.id);
   const checkboxProps = {title: facet.name, label: facet.name, onChange: onToggle};
@@ -24,11 +27,14 @@ export function ProfileFacetRow({facet, profile, onToggle, onWeightChange}) {
     );
   }
 
+  const {weight} = profile[entryIndex];
+  const shareText = formatPercentage(calculateShare(weight, calculateTotalWeight(profile)));
   const share = <ShareLabel profile={profile} entryIndex={entryIndex} />;
   const stepper = (
     <WeightStepper
       label={t('profiler.profile.weightOf', {name: facet.name})}
-      weight={profile[entryIndex].weight}
+      weight={weight}
+      valueText={`${weight}, ${t('evaluator.rating.share', {share: shareText})}`}
       onChange={onWeightChange}
     />
   );

@@ -22,6 +22,15 @@ export function useProfileDraft(savedProfile) {
   // These facets are listed first. Toggling a checkbox leaves them unchanged, so that rows do not move.
   const [leadingEntries, setLeadingEntries] = useState(savedProfile);
 
+  // An unedited profile follows a pull. Otherwise Save would restore the weights that the pull replaced.
+  const [baseProfile, setBaseProfile] = useState(savedProfile);
+  if (savedProfile !== baseProfile) {
+    setBaseProfile(savedProfile);
+    if (hasSameEntries(entries, baseProfile)) {
+      setEntries(savedProfile);
+    }
+  }
+
   // A pull can withdraw a facet while the profile is being edited.
   const profile = entries.filter(({facetId}) => isLive(facetsById[facetId]));
 

@@ -33,13 +33,14 @@ export function CompareScreen({route}) {
     return <AutomaticBack />;
   }
 
-  const seriesNames = createSeriesNames(evaluations.map(({personId}) => peopleById[personId].name));
+  const people = evaluations.map(({personId}) => peopleById[personId]);
+  const seriesNames = createSeriesNames(people.map(person => person.name));
   const comparison = compareEvaluations(evaluations, i18n.language);
 
   return (
     <Screen title={t('results.compare.title')} subtitle={position.title}>
       <ScreenScrollView>
-        <ComparedScores evaluations={evaluations} seriesNames={seriesNames} />
+        <ComparedScores evaluations={evaluations} people={people} seriesNames={seriesNames} />
         <LeadCard comparison={comparison} seriesNames={seriesNames} />
         {hasDifferentWeights(evaluations) && <DifferentWeightsNotice />}
         <Card title={t('results.byFacet')}>

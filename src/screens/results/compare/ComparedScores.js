@@ -5,6 +5,7 @@ import {TileRow} from '../../../components/cards/TileRow';
 import {ProgressBar} from '../../../components/charts/ProgressBar';
 import {AppText} from '../../../components/text/AppText';
 import {Caption} from '../../../components/text/Caption';
+import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
 import {getSeriesColor} from '../../../constants/colors';
@@ -13,7 +14,7 @@ import {COMPACT_MAX_FONT_SCALE} from '../../../constants/typography';
 import {useStyles} from '../../../hooks/useStyles';
 import {formatAuthor} from '../formatAuthor';
 
-export function ComparedScores({evaluations, seriesNames}) {
+export function ComparedScores({evaluations, people, seriesNames}) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   return (
@@ -28,6 +29,7 @@ export function ComparedScores({evaluations, seriesNames}) {
               {joinDetails(
                 t(`common.kind.${evaluation.personKind}`),
                 evaluation.periodLabel,
+                formatIdentification(people[index]),
                 formatAuthor(evaluation, t),
               )}
             </Caption>

@@ -8,6 +8,7 @@ import {TrendChart} from '../../../components/charts/TrendChart';
 import {StandardMark} from '../../../components/chips/StandardMark';
 import {Row} from '../../../components/layout/Row';
 import {Caption} from '../../../components/text/Caption';
+import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
 import {TitleBlock} from '../../../components/text/TitleBlock';
@@ -27,7 +28,7 @@ export function PersonCard({person, evaluations}) {
     .filter(evaluation => evaluation.positionId === latestEvaluation.positionId)
     .slice(0, MAX_TREND_POINT_COUNT)
     .reverse();
-  const identification = joinDetails(person.team, person.externalId);
+  const identification = formatIdentification(person);
 
   return (
     <Card>

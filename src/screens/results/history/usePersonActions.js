@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector, useStore} from 'react-redux';
-import {showToast} from '../../../components/feedback/showToast';
+import {useSelector, useStore} from 'react-redux';
 import {ConfirmationSheet} from '../../../components/sheets/ConfirmationSheet';
 import {DeletionSheet} from '../../../components/sheets/DeletionSheet';
 import {MenuSheet} from '../../../components/sheets/MenuSheet';
+import {useDispatchChange} from '../../../hooks/useDispatchChange';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {ROUTES} from '../../../navigation/routeNames';
 import {
@@ -18,19 +18,17 @@ import {deletePerson, hirePerson} from '../../../redux/slices/peopleSlice';
 export function usePersonActions(person) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const dispatchChange = useDispatchChange();
   const store = useStore();
   const openSheet = useOpenSheet();
   const canEdit = useSelector(state => selectCanEditRecord(state, person));
 
   function handleHire() {
-    dispatch(hirePerson({id: person.id}));
-    showToast(t('results.person.hired'));
+    dispatchChange(hirePerson({id: person.id}), t('results.person.hired'));
   }
 
   function handleDelete() {
-    dispatch(deletePerson({id: person.id}));
-    showToast(t('results.person.deleted'));
+    dispatchChange(deletePerson({id: person.id}), t('results.person.deleted'));
   }
 
   function confirmHire() {

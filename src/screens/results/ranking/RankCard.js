@@ -7,6 +7,7 @@ import {ProgressBar} from '../../../components/charts/ProgressBar';
 import {KindChip} from '../../../components/chips/KindChip';
 import {CheckboxIcon} from '../../../components/inputs/CheckboxIcon';
 import {ListRow} from '../../../components/lists/ListRow';
+import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -19,7 +20,7 @@ export function RankCard({evaluation, person, averageScore, isSelectable, isSele
   const subtitle = joinDetails(
     formatShortDate(evaluation.date),
     evaluation.periodLabel,
-    person.externalId,
+    formatIdentification(person),
     formatAuthor(evaluation, t),
   );
   const label = joinDetails(

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../../components/cards/Avatar';
 import {ListRow} from '../../../components/lists/ListRow';
 import {RowGroup} from '../../../components/lists/RowGroup';
+import {formatIdentification} from '../../../components/text/formatIdentification';
+import {joinDetails} from '../../../components/text/joinDetails';
 import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
 import {useStartEvaluation} from '../../../hooks/useStartEvaluation';
 import {ROUTES} from '../../../navigation/routeNames';
@@ -32,7 +34,10 @@ export function NextPersonCard({evaluation}) {
         leading={<Avatar name={nextPerson.name} />}
         title={t('results.result.nextPerson', {name: nextPerson.name})}
         titleColor="primaryText"
-        subtitle={t('results.result.notEvaluatedIn', {periodLabel})}
+        subtitle={joinDetails(
+          formatIdentification(nextPerson),
+          t('results.result.notEvaluatedIn', {periodLabel}),
+        )}
         hasChevron
         onPress={evaluateNextPerson}
       />
