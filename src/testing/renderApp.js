@@ -1,7 +1,8 @@
-import {act, render} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {App} from '../App';
 import {initializeStorage} from '../services/storage/initializeStorage';
+import {readStoredState} from '../services/storage/readStoredState';
 import {buildState} from './buildState';
 import {createFakePlatform} from './createFakePlatform';
 
@@ -22,4 +23,15 @@ export async function launchApp(platform = createFakePlatform()) {
 export async function renderApp(stateOptions, platform = createFakePlatform()) {
   await initializeStorage(platform.storage, buildState(stateOptions));
   return launchApp(platform);
+}
+
+/** Stops the app without notice, as the system does, and launches it again. */
+export function relaunchApp(platform) {
+  screen.unmount();
+  return launchApp(platform);
+}
+
+export async function readStoredRecords(platform, collectionName) {
+  const {storedState} = await act(() => readStoredState(platform.storage));
+  return Object.values(storedState[collectionName] ?? {});
 }

@@ -1,5 +1,5 @@
 // Each action waits for its control, so it can follow a navigation or the closing of a sheet.
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 
 async function pressControl(role, name) {
   const control = await screen.findByRole(role, {name});
@@ -37,4 +37,34 @@ export function chooseOption(name) {
 export async function enterText(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Delivers the second tap before React has rendered the first, as happens while the JavaScript thread is busy. */
+export async function pressButtonTwice(name) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => {
+    fireEvent.press(button);
+    await new Promise(setImmediate);
+    fireEvent.press(button);
+  });
+}
+
+export async function chooseHeaderMenuItem(name) {
+  await pressButton('More actions');
+  await pressSheetButton(name);
+}
+
+export async function pickDate(date) {
+  fireEvent(await screen.findByTestId('date-picker'), 'dateChange', date);
+}
+
+export async function findSlider(facetName) {
+  return within(await screen.findByRole('adjustable', {name: facetName})).getByTestId('rating-slider');
+}
+
+export async function dragSlider(facetName, value) {
+  const slider = await findSlider(facetName);
+  fireEvent(slider, 'slidingStart');
+  fireEvent(slider, 'valueChange', value);
+  await act(async () => fireEvent(slider, 'slidingComplete', value));
 }

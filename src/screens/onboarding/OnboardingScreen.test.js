@@ -1,0 +1,21 @@
+import {screen} from '@testing-library/react-native';
+import {launchApp, relaunchApp} from '../../testing/renderApp';
+import {pressButton} from '../../testing/userActions';
+
+it('leads through three pages to the Profiler', async () => {
+  await launchApp();
+  expect(screen.getByText('Decide what matters')).toBeOnTheScreen();
+  await pressButton('Next');
+  expect(screen.getByText('Rate what you see')).toBeOnTheScreen();
+  await pressButton('Next');
+  expect(screen.getByText('Compare fairly')).toBeOnTheScreen();
+  await pressButton('Get started');
+  expect(screen.getByRole('heading', {name: 'Profiler'})).toBeOnTheScreen();
+});
+
+it('is not shown again after Skip', async () => {
+  const platform = await launchApp();
+  await pressButton('Skip');
+  await relaunchApp(platform);
+  expect(screen.getByRole('heading', {name: 'Profiler'})).toBeOnTheScreen();
+});
