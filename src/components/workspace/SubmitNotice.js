@@ -20,7 +20,7 @@ export function SubmitNotice({evaluationId}) {
     return null;
   }
 
-  const action = {
+  const action = !notice.isDismissed && {
     label: t('sync.dismiss'),
     trailingIcon: null,
     onPress: () => dispatch(dismissNotice(evaluationId)),

@@ -30,11 +30,16 @@ export const selectSubmittedCount = createSelector(
     evaluations.filter(evaluation => evaluation.status === 'submitted' && !isImported(evaluation)).length,
 );
 
+export function selectIsPermanentlyRejected(state, evaluationId) {
+  return state.syncNotices[evaluationId]?.errorCode === 'person_erased';
+}
+
 export function selectCanSubmit(state, evaluationId) {
   return (
     selectWorkspace(state) !== null &&
     isSubmittable(state.evaluations[evaluationId]) &&
-    !(evaluationId in state.syncQueue)
+    !(evaluationId in state.syncQueue) &&
+    !selectIsPermanentlyRejected(state, evaluationId)
   );
 }
 
@@ -56,8 +61,9 @@ export const selectConnectionNotices = createSelector([selectSyncNotices], syncN
 export const selectEvaluationsWithNotice = createSelector(
   [selectSyncNotices, selectEvaluationsById],
   (syncNotices, evaluationsById) =>
-    Object.keys(syncNotices)
-      .map(id => evaluationsById[id])
+    Object.values(syncNotices)
+      .filter(notice => !notice.isDismissed)
+      .map(({id}) => evaluationsById[id])
       .filter(Boolean),
 );
 

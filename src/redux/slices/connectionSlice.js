@@ -7,8 +7,8 @@ import {revertToPublishedStandards} from './standardsSlice';
 import {addConnectionNotice, addPullEntry, CONNECTION_NOTICE_IDS} from './syncRecords';
 
 function removeWorkspace(state) {
-  // After the user deleted the workspace, this phone holds the only copy of its people.
-  const keepsAllPeople = Boolean(state.connection.workspace?.isDeletionRequested);
+  // The phone may hold the only copy of the people if it deleted the workspace, or cannot read its connection.
+  const keepsAllPeople = state.connection.workspace?.isDeletionRequested ?? true;
   Object.assign(state, disconnectRecords(original(state), {keepsAllPeople}));
   state.syncQueue = {};
   state.connection.workspace = null;

@@ -2,7 +2,7 @@ import {indexById} from '@facetwise/domain/collections.js';
 import {adoptSubmission, hasSameContent, isSubmittable} from '@facetwise/domain/standards/submissions.js';
 import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
 import {INITIAL_STATE} from '../initialState';
-import {selectCanSubmit, selectIsPullPending} from '../selectors/syncSelectors';
+import {selectCanSubmit, selectIsPermanentlyRejected, selectIsPullPending} from '../selectors/syncSelectors';
 import {deleteEvaluation} from './evaluationsSlice';
 import {deletePerson} from './peopleSlice';
 import {addPullEntry, CONNECTION_NOTICE_IDS, getNextSequenceNumber, PULL_ID} from './syncRecords';
@@ -76,7 +76,7 @@ export const syncQueueSlice = createSlice({
       delete state.syncQueue[PULL_ID];
       state.syncNotices[PULL_ID] = {id: PULL_ID, type: 'rejected', errorCode};
     },
-    /** Removes what an interrupted storage write or an unreadable record left without a subject. */
+    /** Repairs what an interrupted storage write or an unreadable record left inconsistent. */
     repairSyncRecords(state) {
       const {connection, evaluations, syncQueue} = original(state);
       for (const id of Object.keys(syncQueue)) {
@@ -85,9 +85,18 @@ export const syncQueueSlice = createSlice({
         }
       }
       removeOrphanedNotices(state);
+      if (connection.workspace && state.storageStatus.unreadableRecordCount > 0) {
+        // Only a full pull restores an unreadable standard.
+        state.connection.workspace.lastPullAt = null;
+      }
     },
+    /** A permanent rejection stays stored, so that its evaluation is not offered for submitting again. */
     dismissNotice(state, {payload: id}) {
-      delete state.syncNotices[id];
+      if (selectIsPermanentlyRejected(state, id)) {
+        state.syncNotices[id].isDismissed = true;
+      } else {
+        delete state.syncNotices[id];
+      }
     },
     updateSyncStatus(state, {payload: changes}) {
       Object.assign(state.syncStatus, changes);

@@ -12,10 +12,14 @@ import {
 import {setUpTestApi} from '../../testing/workspace/setUpTestApi';
 import {startPhone} from '../../testing/workspace/startPhone';
 import {selectEvaluations, selectEvaluationStatus} from '../selectors/evaluationSelectors';
-import {selectConnectionNotices} from '../selectors/syncSelectors';
+import {
+  selectConnectionNotices,
+  selectEvaluationsWithNotice,
+  selectReadyEvaluations,
+} from '../selectors/syncSelectors';
 import {correctEvaluation, deleteEvaluation} from '../slices/evaluationsSlice';
 import {deletePerson} from '../slices/peopleSlice';
-import {enqueuePull, enqueueSubmits} from '../slices/syncQueueSlice';
+import {dismissNotice, enqueuePull, enqueueSubmits} from '../slices/syncQueueSlice';
 import {retrySyncQueue} from './processSyncQueue';
 import {retryStorageWrite} from './retryStorageWrite';
 import {disconnectPhone} from './workspaceThunks';
@@ -191,6 +195,15 @@ describe('failures', () => {
     phone.dispatch(action);
 
     expect(phone.getState().syncNotices).toEqual({});
+  });
+
+  test('the evaluation of an erased person is not offered again after its notice is dismissed', async () => {
+    const phone = await submitWithFault(createErrorFault(410, 'person_erased'));
+
+    phone.dispatch(dismissNotice('evaluation-1'));
+
+    expect(selectEvaluationsWithNotice(phone.getState())).toEqual([]);
+    expect(selectReadyEvaluations(phone.getState())).toEqual([]);
   });
 
   test('the entry of an unreadable evaluation is removed at launch', async () => {

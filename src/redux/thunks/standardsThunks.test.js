@@ -41,6 +41,16 @@ test("a pull sends the previous pull's cursor", async () => {
   expect(phone.network.listRequests(PULL_ROUTE).at(-1).url).toContain(`since=${pulledAt}`);
 });
 
+test('a pull restores an unreadable standard', async () => {
+  const phone = await startPhoneWithPublishedPerson();
+  await phone.platform.storage.setMany({'people/person-1': '{"id":'});
+  await phone.restartApp();
+
+  await phone.dispatchAndWait(enqueuePull());
+
+  expect(phone.getState().people['person-1'].name).toBe('Ana Ribeiro');
+});
+
 test('a pull of 20,000 people is stored whole', async () => {
   const people = Array.from({length: 20000}, (_, index) => buildStandardPerson({id: `person-${index}`}));
   await api.publishStandards({positions: [buildStandardPosition()], people});

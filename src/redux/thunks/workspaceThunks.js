@@ -1,4 +1,4 @@
-import {selectAccount, selectWorkspace} from '../selectors/connectionSelectors';
+import {selectWorkspace} from '../selectors/connectionSelectors';
 import {
   connectWorkspace,
   disconnectWorkspace,
@@ -57,8 +57,14 @@ function ignoreMissingWorkspace(error) {
 
 export function leaveWorkspace() {
   return async (dispatch, getState) => {
-    const path = `/members/${selectAccount(getState()).userId}`;
-    await dispatch(sendWorkspaceRequest({method: 'DELETE', path})).catch(ignoreMissingWorkspace);
+    const {account, workspace} = getState().connection;
+    try {
+      await dispatch(sendWorkspaceRequest({method: 'DELETE', path: `/members/${account.userId}`}));
+      // The workspace exists, so an earlier request to delete it did not reach the server.
+      dispatch(updateWorkspace({id: workspace.id, isDeletionRequested: false}));
+    } catch (error) {
+      ignoreMissingWorkspace(error);
+    }
     await dispatch(disconnectPhone());
   };
 }

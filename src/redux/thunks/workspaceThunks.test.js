@@ -28,17 +28,11 @@ async function removeEvaluatorAndPull(phone) {
   phone.dispatch(enqueuePull());
 }
 
-async function corruptConnection(phone) {
-  await phone.platform.storage.setMany({connection: '{"account":'});
-  await phone.restartApp();
-}
-
 describe.each([
   ['leaving', phone => phone.dispatch(leaveWorkspace())],
   ['switching', phone => phone.dispatch(createWorkspace('Southside Stores'))],
   ['deleting the account', phone => phone.dispatch(deleteAccount())],
   ['a 404 workspace_not_found', removeEvaluatorAndPull],
-  ['an unreadable connection', corruptConnection],
 ])('%s', (_title, disconnectPhone) => {
   let phone;
 
@@ -63,6 +57,15 @@ describe.each([
   });
 });
 
+test('an unreadable connection makes every person local and erases none', async () => {
+  const phone = await startPhoneWithPendingEvaluation('evaluator');
+  await phone.platform.storage.setMany({connection: '{"account":'});
+
+  await phone.restartApp();
+
+  expect(Object.values(phone.getState().people)).toEqual([buildPerson(), UNEVALUATED_PERSON]);
+});
+
 test('a compiler who deletes the workspace keeps every person', async () => {
   const phone = await startPhoneWithPendingEvaluation('compiler');
 
@@ -79,6 +82,17 @@ test('a compiler keeps every person when the response to the deletion is lost', 
   await phone.restartApp();
 
   expect(phone.getState().people['person-2']).toEqual(UNEVALUATED_PERSON);
+});
+
+test('leaving after a deletion that never arrived erases the unevaluated people', async () => {
+  await api.setRole('evaluator', 'compiler');
+  const phone = await startPhoneWithPendingEvaluation('compiler');
+  phone.network.addFault(/^DELETE/, dropRequest);
+  await expect(phone.dispatch(deleteWorkspace())).rejects.toMatchObject({code: 'network_error'});
+
+  await phone.dispatchAndWait(leaveWorkspace());
+
+  expect(phone.getState().people['person-2']).toEqual({id: 'person-2', deleted: true});
 });
 
 test('an unknown join code leaves the connected workspace alone', async () => {

@@ -1,20 +1,24 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {IconDisc} from '../../components/cards/IconDisc';
 import {CenteredMessage} from '../../components/feedback/CenteredMessage';
 import {SPACING} from '../../constants/sizes';
-import {useTheme} from '../../hooks/useTheme';
 
 const HEADING_DISC_SIZE = 80;
+// In a shorter window the icon would push the field under the keyboard.
+const MIN_HEIGHT_WITH_ICON = 840;
 
-/** The centred top of a sign-in or workspace form. A compact layout omits the icon to leave room for the keyboard. */
+/** The centred top of a sign-in or workspace form. */
 export function FormHeading({icon, title, message}) {
-  const {isCompact} = useTheme();
+  const {height, fontScale} = useWindowDimensions();
+  if (height / fontScale < MIN_HEIGHT_WITH_ICON) {
+    return <CenteredMessage title={title} message={message} />;
+  }
   return (
-    <View style={!isCompact && styles.heading}>
+    <View style={styles.heading}>
       <CenteredMessage
-        graphic={!isCompact && <IconDisc icon={icon} size={HEADING_DISC_SIZE} />}
+        graphic={<IconDisc icon={icon} size={HEADING_DISC_SIZE} />}
         title={title}
-        titleVariant={isCompact ? 'title' : 'headline'}
+        titleVariant="headline"
         message={message}
       />
     </View>

@@ -1,5 +1,6 @@
 import {FormikProvider, useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {object} from 'yup';
 import {Button} from '../../components/buttons/Button';
 import {FieldError} from '../../components/inputs/FieldError';
@@ -33,6 +34,7 @@ export function SingleFieldScreen({
     initialValues: {text: initialValue},
     validationSchema: object({text: schema}),
     onSubmit(values) {
+      Keyboard.dismiss();
       const text = schema.cast(values.text);
       return runRequest(createThunk(text), () => onSuccess(text));
     },

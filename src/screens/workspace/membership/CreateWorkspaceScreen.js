@@ -1,8 +1,10 @@
 import {MAX_WORKSPACE_NAME_LENGTH} from '@facetwise/domain/limits.js';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {showToast} from '../../../components/feedback/showToast';
 import {createNameFieldSchema} from '../../../components/inputs/fieldSchemas';
 import {ROUTES} from '../../../navigation/routeNames';
+import {selectWorkspace} from '../../../redux/selectors/connectionSelectors';
 import {createWorkspace} from '../../../redux/thunks/workspaceThunks';
 import {SingleFieldScreen} from '../SingleFieldScreen';
 import {SwitchNotice} from './SwitchNotice';
@@ -11,6 +13,7 @@ import {useOpenAboveTabs} from './useOpenAboveTabs';
 export function CreateWorkspaceScreen() {
   const {t} = useTranslation();
   const openAboveTabs = useOpenAboveTabs();
+  const workspace = useSelector(selectWorkspace);
 
   function handleCreated() {
     showToast(t('account.create.done'));
@@ -25,7 +28,12 @@ export function CreateWorkspaceScreen() {
         title: t('account.create.heading'),
         message: t('account.create.message'),
       }}
-      field={{label: t('account.workspaceName'), autoCapitalize: 'words'}}
+      field={{
+        label: t('account.workspaceName'),
+        autoCapitalize: 'words',
+        // The keyboard would cover the SwitchNotice.
+        autoFocus: !workspace,
+      }}
       schema={createNameFieldSchema(t, MAX_WORKSPACE_NAME_LENGTH).required(
         t('common.validation.nameRequired'),
       )}

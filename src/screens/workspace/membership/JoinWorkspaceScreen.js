@@ -24,7 +24,13 @@ export function JoinWorkspaceScreen() {
     <SingleFieldScreen
       title={t('account.join.title')}
       heading={{icon: 'key-outline', title: t('account.join.heading'), message: t('account.join.message')}}
-      field={{label: t('account.workspaceCode'), autoCapitalize: 'characters', autoComplete: 'off'}}
+      field={{
+        label: t('account.workspaceCode'),
+        autoCapitalize: 'characters',
+        autoComplete: 'off',
+        // The keyboard would cover the notices.
+        autoFocus: false,
+      }}
       schema={createJoinCodeSchema(t)}
       submitLabel={t('account.join.action')}
       errorMessages={{workspace_not_found: t('account.join.unknownCode')}}

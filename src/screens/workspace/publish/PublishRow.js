@@ -1,11 +1,13 @@
 import {isStandard} from '@facetwise/domain/standards/standardItems.js';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {LinkButton} from '../../../components/buttons/LinkButton';
 import {StandardMark} from '../../../components/chips/StandardMark';
 import {CheckboxRow} from '../../../components/inputs/CheckboxRow';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Caption} from '../../../components/text/Caption';
 import {Icon} from '../../../components/text/Icon';
+import {SPACING} from '../../../constants/sizes';
 
 /**
  * A local position or person to choose, or a standard one to withdraw. `isRequired` marks a position that is
@@ -22,11 +24,13 @@ export function PublishRow({record, details, selection, isRequired, onWithdraw})
         {...rowProps}
         leading={<Icon name="cloud-check-outline" color="successText" />}
         accessory={
-          <LinkButton
-            label={t('sync.withdraw.action')}
-            accessibilityLabel={t('sync.withdraw.label', {name})}
-            onPress={onWithdraw}
-          />
+          <View style={styles.action}>
+            <LinkButton
+              label={t('sync.withdraw.action')}
+              accessibilityLabel={t('sync.withdraw.label', {name})}
+              onPress={onWithdraw}
+            />
+          </View>
         }
       >
         <StandardMark record={record} />
@@ -44,3 +48,7 @@ export function PublishRow({record, details, selection, isRequired, onWithdraw})
     </CheckboxRow>
   );
 }
+
+const styles = StyleSheet.create({
+  action: {paddingLeft: SPACING.md},
+});

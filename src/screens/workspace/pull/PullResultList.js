@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {Chip} from '../../../components/chips/Chip';
 import {SectionHeader} from '../../../components/headers/SectionHeader';
 import {Column} from '../../../components/layout/Column';
 import {SectionCardList} from '../../../components/lists/SectionCardList';
@@ -10,21 +11,12 @@ import {
   selectLastPullResult,
   selectNamesakes,
   selectRenamedRecords,
+  selectUnusedRenamedPositions,
 } from '../../../redux/selectors/standardsSelectors';
 import {createRecordItems, RecordRow} from '../RecordRow';
 import {ChangeCountRow, hasChangeCounts} from './ChangeCountRow';
 import {NamesakeRow} from './NamesakeRow';
 import {RemoveUnusedButton} from './RemoveUnusedButton';
-
-function renderRow(item, section) {
-  if (section.key === 'changes') {
-    return <ChangeCountRow collectionName={item.id} changes={item} />;
-  }
-  if (section.key === 'namesakes') {
-    return <NamesakeRow {...item} />;
-  }
-  return <RecordRow collectionName={item.collectionName} record={item.record} />;
-}
 
 /** The outcome of the latest pull that changed anything, and the follow-ups that are still open. */
 export function PullResultList({header}) {
@@ -33,6 +25,7 @@ export function PullResultList({header}) {
   const pullResult = useSelector(selectLastPullResult);
   const conflictingRecords = useSelector(selectConflictingRecords);
   const renamedRecords = useSelector(selectRenamedRecords);
+  const unusedPositions = useSelector(selectUnusedRenamedPositions);
   const namesakes = useSelector(selectNamesakes);
 
   const sections = [
@@ -53,6 +46,17 @@ export function PullResultList({header}) {
     },
   ];
 
+  function renderRow(item, {key}) {
+    if (key === 'changes') {
+      return <ChangeCountRow collectionName={item.id} changes={item} />;
+    }
+    if (key === 'namesakes') {
+      return <NamesakeRow {...item} />;
+    }
+    const chip = unusedPositions.includes(item.record) && <Chip label={t('sync.pull.renamed.unused')} />;
+    return <RecordRow collectionName={item.collectionName} record={item.record} chip={chip} />;
+  }
+
   function renderHeader({key}) {
     return (
       <Column gap="sm">
@@ -61,7 +65,7 @@ export function PullResultList({header}) {
           detail={key === 'changes' && formatDateTime(pullResult.receivedAt)}
         />
         {key !== 'changes' && <Caption>{t(`sync.pull.${key}.message`)}</Caption>}
-        {key === 'renamed' && <RemoveUnusedButton />}
+        {key === 'renamed' && <RemoveUnusedButton positions={unusedPositions} />}
       </Column>
     );
   }

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {Button} from '../../../components/buttons/Button';
 import {showToast} from '../../../components/feedback/showToast';
-import {selectUnusedRenamedPositions} from '../../../redux/selectors/standardsSelectors';
 import {deletePosition} from '../../../redux/slices/positionsSlice';
 
-/** Deletes the renamed local positions that were never used. Renders nothing if there are none. */
-export function RemoveUnusedButton() {
+/** Deletes the renamed `positions` that were never used. Renders nothing if there are none. */
+export function RemoveUnusedButton({positions}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const positions = useSelector(selectUnusedRenamedPositions);
   const count = positions.length;
 
   function removePositions() {
