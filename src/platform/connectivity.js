@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
 /** Calls `listener(isOnline)` with the current value and at each change. Returns the unsubscribe function. */
-function subscribe(listener) {
+function addListener(listener) {
   let reportedIsOnline = null;
   return NetInfo.addEventListener(({isConnected}) => {
     // isConnected is null while the state is unknown, when a request is still worth trying.
@@ -17,5 +17,5 @@ function subscribe(listener) {
 export function createConnectivity() {
   // NetInfo probes a Google URL by default. `configure` drops listeners, so it precedes every subscription.
   NetInfo.configure({reachabilityShouldRun: () => false});
-  return {subscribe};
+  return {subscribe: addListener};
 }

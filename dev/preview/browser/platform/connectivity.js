@@ -33,7 +33,7 @@ export function failRequestsInAirplaneMode(phoneName) {
 }
 
 export function createConnectivity(phoneName) {
-  function subscribe(listener) {
+  function addListener(listener) {
     let reportedIsOnline = null;
 
     function reportChange() {
@@ -49,5 +49,5 @@ export function createConnectivity(phoneName) {
     return () => CHANGE_EVENT_NAMES.forEach(eventName => window.removeEventListener(eventName, reportChange));
   }
 
-  return {subscribe};
+  return {subscribe: addListener};
 }
