@@ -17,19 +17,19 @@ function getMatchKeys({id, previousLocalId, name, positionId, kind, isKindStated
     name: nameKey,
     firstName: nameKey.split(' ')[0],
     externalId: externalId?.toLowerCase() || null,
-    team: team?.toLowerCase(),
+    team: team?.toLowerCase() ?? null,
+    teamOrBlank: team?.toLowerCase() ?? '',
   };
 }
 
+/** Returns null, which matches nothing, if one of the keys is null. */
 function joinKeys(person, keyNames) {
-  return keyNames.map(keyName => person[keyName]).join('\n');
+  const keys = keyNames.map(keyName => person[keyName]);
+  return keys.includes(null) ? null : keys.join('\n');
 }
 
 function createExternalIdRule(keyNames) {
-  return {
-    basis: 'externalId',
-    getKey: person => person.externalId && joinKeys(person, ['externalId', ...keyNames]),
-  };
+  return {basis: 'externalId', getKey: person => joinKeys(person, ['externalId', ...keyNames])};
 }
 
 /** People with different employee numbers never match by name, so one side of each rule has none. */
@@ -52,9 +52,10 @@ const RULES = [
   {...createExternalIdRule(['name']), isCertain: true},
   createExternalIdRule(['firstName']),
   // Among namesakes in one position, the closest are paired first.
-  ...createNameRules(['team', 'kind']),
+  ...createNameRules(['teamOrBlank', 'kind']),
   ...createNameRules(['team']),
   ...createNameRules(['kind']),
+  ...createNameRules(['teamOrBlank']),
   ...createNameRules([]),
   // Two lists can give one employee number to different people.
   {...createExternalIdRule([]), isUnlikely: true},

@@ -16,6 +16,15 @@ function describeColumns(headerCells, dataRows) {
     .filter(({heading, sampleValue}) => heading !== '' || sampleValue !== '');
 }
 
+/** In a one-column list a title looks like a name, so the rows above the header are reported as skipped. */
+function listRowsAboveHeader({rows, headerRowIndex}) {
+  return getDataRows({rows: rows.slice(0, headerRowIndex), hasHeader: false}).map(({rowNumber, cells}) => ({
+    rowNumber,
+    name: normalizeName(cells.join(' ')),
+    reason: 'aboveHeader',
+  }));
+}
+
 /**
  * Reads the people of `table`. The fields of `options.columnMapping` (a column index, or null for none) override the
  * proposed ones. The user has to choose a column for each of the returned `unresolvedFields`.
@@ -33,8 +42,16 @@ export function parseRosterTable(table, options = {}) {
 
   // In text, a row longer than the header has an unquoted delimiter, which shifts its cells to the wrong columns.
   const maxCellCount = hasHeader && table.sheetName === null ? headerCells.length : Infinity;
+  const {people, skippedRows} = readPeople(dataRows, {
+    columnMapping,
+    maxCellCount,
+    defaultKind,
+    includesInactive,
+  });
   return {
-    ...readPeople(dataRows, {columnMapping, maxCellCount, defaultKind, includesInactive}),
+    people,
+    skippedRows:
+      hasHeader && columns.length === 1 ? [...listRowsAboveHeader(table), ...skippedRows] : skippedRows,
     columns,
     columnMapping,
     unresolvedFields: proposal.ambiguousFields.filter(field => options.columnMapping?.[field] === undefined),

@@ -102,6 +102,16 @@ describe('pasted text', () => {
     ]);
   });
 
+  it('reads comma-separated columns under a header', () => {
+    assert.equal(parsePastedText('Name,Position\nAna,Cook').people[0].positionTitle, 'Cook');
+  });
+
+  it('reports a name above a line that reads as the header', () => {
+    assert.deepEqual(parsePastedText('Ana\nCandidates\nOmar').skippedRows, [
+      {rowNumber: 1, name: 'Ana', reason: 'aboveHeader'},
+    ]);
+  });
+
   it('removes list numbers and bullets', () => {
     assert.deepEqual(listNames(parsePastedText('1. Ana\n• Omar')), ['Ana', 'Omar']);
   });

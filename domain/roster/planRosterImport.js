@@ -52,10 +52,11 @@ function findChanges({name, positionTitle, positionId, kind, isKindStated, exter
   };
 }
 
-function planNewPerson({id, name, kind, positionId, externalId, team}) {
-  return positionId === null
-    ? {outcome: 'skipped', reason: 'noPosition'}
-    : {outcome: 'added', person: createPerson({id, name, kind, positionId, externalId, team})};
+function planNewPerson({id, name, kind, positionId, externalId, team}, {skipsUnassigned}) {
+  if (positionId === null) {
+    return {outcome: skipsUnassigned ? 'skipped' : 'unassigned', reason: 'noPosition'};
+  }
+  return {outcome: 'added', person: createPerson({id, name, kind, positionId, externalId, team})};
 }
 
 function planKnownPerson(filePerson, localPerson, phone) {
@@ -70,8 +71,9 @@ function planKnownPerson(filePerson, localPerson, phone) {
 
 /**
  * Returns what importing a parsed `roster` would do: the records to store, in `changes`, and `rows`, each with the
- * `outcome` added, updated, unchanged or skipped. `phone` is as for planJsonImport. `options` holds `importId`, the
- * prefix of new ids, `timestamp`, and the user's `defaultPositionId` and `samePersonChoices`.
+ * `outcome` added, updated, unchanged, skipped or unassigned (it has no position yet). `phone` is as for
+ * planJsonImport. `options` holds `importId`, which prefixes new ids, `timestamp`, and the user's
+ * `defaultPositionId`, `skipsUnassigned` and `samePersonChoices`.
  */
 export function planRosterImport(roster, phone, options) {
   const {filePeople, newPositions} = assignIds(roster.people, phone, options);
@@ -80,7 +82,7 @@ export function planRosterImport(roster, phone, options) {
     const {id, rowNumber, name} = filePerson;
     const result = localIds.has(id)
       ? planKnownPerson(filePerson, phone.people[localIds.get(id)], phone)
-      : planNewPerson(filePerson);
+      : planNewPerson(filePerson, options);
     return {rowNumber, name, ...result};
   });
 

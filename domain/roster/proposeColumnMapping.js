@@ -3,7 +3,17 @@ import {findHeading} from './headings.js';
 
 /** A person's name is these fields joined in this order. `name` is the whole name or the first name. */
 export const NAME_FIELDS = ['name', 'middleName', 'lastName', 'secondLastName'];
-export const ROSTER_FIELDS = [...NAME_FIELDS, 'positionTitle', 'kind', 'externalId', 'team', 'status'];
+export const ROSTER_FIELDS = [
+  'name',
+  'lastName',
+  'positionTitle',
+  'externalId',
+  'team',
+  'status',
+  'kind',
+  'middleName',
+  'secondLastName',
+];
 
 /** Returns, by field, the indexes of the `columns` whose heading has the best rank. */
 function findBestColumnIndexes(columns) {

@@ -6,7 +6,7 @@ import {MAX_ROSTER_FILE_BYTES} from '../limits.js';
 import {isFilled} from './cellValues.js';
 import {decodeText} from './decodeText.js';
 import {findHeader} from './findHeader.js';
-import {readDelimitedRows, splitLines} from './readDelimitedRows.js';
+import {readDelimitedRows, readPastedRows} from './readDelimitedRows.js';
 import {readWorkbookSheets} from './readWorkbookSheets.js';
 
 /** Returns `{rowNumber, cells}` for each non-blank row below the header. */
@@ -49,8 +49,7 @@ export function readRosterTables(bytes) {
   throw new FileError(code, `fileFormat must be workbook or text, received ${fileFormat}`);
 }
 
-/** Reads one person per line. Only a tab, as in cells copied from a spreadsheet, separates columns. */
 export function readPastedTables(text) {
   assertByteCount(text.length, MAX_ROSTER_FILE_BYTES);
-  return createTables([{sheetName: null, rows: splitLines(text).map(line => line.split('\t'))}]);
+  return createTables([{sheetName: null, rows: readPastedRows(text)}]);
 }

@@ -11,6 +11,7 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {RowGroup} from '../../../components/lists/RowGroup';
 import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
 import {selectEvaluations} from '../../../redux/selectors/evaluationSelectors';
+import {selectFacets} from '../../../redux/selectors/facetSelectors';
 import {selectPersonCount} from '../../../redux/selectors/personSelectors';
 import {selectPositions} from '../../../redux/selectors/positionSelectors';
 import {shareBackup} from '../../../redux/thunks/shareDataFiles';
@@ -29,6 +30,7 @@ export function BackupScreen() {
     evaluations: useFocusedSelector(selectEvaluations).length,
     people: useFocusedSelector(selectPersonCount),
     positions: useFocusedSelector(selectPositions).length,
+    facets: useFocusedSelector(selectFacets).filter(facet => facet.custom).length,
   };
 
   function createBackup() {

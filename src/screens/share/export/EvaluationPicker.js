@@ -10,6 +10,7 @@ import {EmptyState} from '../../../components/feedback/EmptyState';
 import {NoMatchState} from '../../../components/feedback/NoMatchState';
 import {CheckboxRow} from '../../../components/inputs/CheckboxRow';
 import {Column} from '../../../components/layout/Column';
+import {RowGroup} from '../../../components/lists/RowGroup';
 import {SectionCardList} from '../../../components/lists/SectionCardList';
 import {AppText} from '../../../components/text/AppText';
 import {joinDetails} from '../../../components/text/joinDetails';
@@ -38,6 +39,20 @@ function EvaluationRow({evaluation, selection}) {
       isChecked={selection.isSelected(evaluation)}
       onChange={isChecked => selection.setSelected([evaluation], isChecked)}
     />
+  );
+}
+
+function SelectAllRow({evaluations, selection}) {
+  const {t} = useTranslation();
+  return (
+    <RowGroup>
+      <CheckboxRow
+        title={t('files.export.selectAll')}
+        titleVariant="label"
+        isChecked={evaluations.every(selection.isSelected)}
+        onChange={isChecked => selection.setSelected(evaluations, isChecked)}
+      />
+    </RowGroup>
   );
 }
 
@@ -71,13 +86,7 @@ export function EvaluationPicker({filtering, selection}) {
       ListHeaderComponent={
         <Column>
           <ExportFilters filtering={filtering} />
-          {sections.length > 1 && (
-            <SelectionHeader
-              title={t('files.export.allPositions')}
-              records={evaluations}
-              selection={selection}
-            />
-          )}
+          {sections.length > 1 && <SelectAllRow evaluations={evaluations} selection={selection} />}
         </Column>
       }
       ListEmptyComponent={<NoMatchState onClear={clearFilters} />}

@@ -1,12 +1,30 @@
 import {compareNames} from '@facetwise/domain/names.js';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {SelectChip} from '../../../components/chips/SelectChip';
+import {FilterChip} from '../../../components/chips/FilterChip';
 import {Row} from '../../../components/layout/Row';
+import {OptionSheet} from '../../../components/sheets/OptionSheet';
+import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {selectPeriodLabels} from '../../../redux/selectors/evaluationSelectors';
 import {selectPositionsById} from '../../../redux/selectors/positionSelectors';
 
 const STATUSES = ['draft', 'complete', 'pending', 'submitted'];
+
+/** Unlike SelectChip, it shows only `title` while `value` is null, so that three chips fit on one line. */
+function CompactSelectChip(props) {
+  const {title, options, value} = props;
+  const openSheet = useOpenSheet();
+  const valueLabel = options.find(option => option.value === value)?.label ?? title;
+  return (
+    <FilterChip
+      label={value === null ? title : valueLabel}
+      accessibilityLabel={`${title}: ${valueLabel}`}
+      trailingIcon="chevron-down"
+      isSelected={value !== null}
+      onPress={() => openSheet(<OptionSheet {...props} />)}
+    />
+  );
+}
 
 export function ExportFilters({filtering: {allEvaluations, filters, setFilter}}) {
   const {t} = useTranslation();
@@ -25,7 +43,7 @@ export function ExportFilters({filtering: {allEvaluations, filters, setFilter}})
   return (
     <Row gap="sm" isWrapping>
       {Object.entries(optionsByField).map(([field, options]) => (
-        <SelectChip
+        <CompactSelectChip
           key={field}
           title={t(`files.export.filters.${field}.title`)}
           options={[{value: null, label: t(`files.export.filters.${field}.all`)}, ...options]}

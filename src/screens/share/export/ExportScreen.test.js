@@ -2,6 +2,7 @@ import {buildDraft, buildEvaluation, buildPerson, buildPosition} from '@facetwis
 import {screen} from '@testing-library/react-native';
 import {createFakePlatform} from '../../../testing/createFakePlatform';
 import {openFileAction, pressRadio, waitForSharedFiles} from '../../../testing/files/fileActions';
+import {renderApp} from '../../../testing/renderApp';
 import {
   chooseOption,
   enterText,
@@ -58,9 +59,17 @@ it.each([
   expect((await waitForSharedFiles(platform))[0].text).not.toContain('Ana Ribeiro');
 });
 
+it('preselects the position whose ranking it was opened from', async () => {
+  await renderApp(RECORDS);
+  await pressTab('Evaluator');
+  await pressButton(/Ranking.*Barista/);
+  await pressButton(/^Export/);
+  expect(await screen.findByRole('button', {name: 'Position: Barista'})).toBeOnTheScreen();
+});
+
 it('disables Export while nothing is selected', async () => {
   await openExportScreen();
-  await pressButton('All positions: Clear');
+  await pressCheckbox('Select all');
   expect(screen.getByRole('button', {name: 'Export'})).toBeDisabled();
   expect(screen.getByText('Select at least one evaluation.')).toBeOnTheScreen();
 });

@@ -13,12 +13,12 @@ function PersonMatchCard({match: {filePerson, localPerson, basis, isSamePerson},
   const {t} = useTranslation();
   const position = useSelector(state => selectPosition(state, localPerson.positionId));
 
-  function renderPerson({name, kind, team, externalId}, source) {
+  function renderPerson({name, kind, isKindStated = true, team, externalId}, source) {
     return (
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={joinDetails(source, t(`common.kind.${kind}`), team, externalId)}
+        subtitle={joinDetails(source, isKindStated && t(`common.kind.${kind}`), team, externalId)}
       />
     );
   }

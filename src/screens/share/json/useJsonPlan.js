@@ -1,4 +1,5 @@
 import {planJsonImport} from '@facetwise/domain/files/planJsonImport.js';
+import {isUntouchedInstall} from '@facetwise/domain/files/planRestore.js';
 import {getSearchKey} from '@facetwise/domain/names.js';
 import {useCallback, useState} from 'react';
 import {useSelector} from 'react-redux';
@@ -19,13 +20,12 @@ export function useJsonPlan(file) {
     () => planJsonImport(file, phone, {...choices, timestamp: new Date().toISOString()}),
     [file, phone, choices],
   );
+  const hasOtherAuthor = getSearchKey(userName) !== getSearchKey(file.authorName);
+  const isNewPhone = userName === '' && isUntouchedInstall(phone);
   return {
     ...useDeferredPlan(createPlan),
     choices,
     updateChoices: changes => setChoices({...choices, ...changes}),
-    isAuthorUncertain:
-      file.fileType === 'backup' &&
-      userName !== '' &&
-      getSearchKey(userName) !== getSearchKey(file.authorName),
+    isAuthorUncertain: file.fileType === 'backup' && hasOtherAuthor && !isNewPhone,
   };
 }

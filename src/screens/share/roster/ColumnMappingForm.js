@@ -24,7 +24,7 @@ export function ColumnMappingForm({plan: {roster}, choices, sheetChooser, isHead
       )}
       <RowGroup>
         {sheetChooser}
-        {!isHeaderCertain && (
+        {(!isHeaderCertain || roster.columns.length === 1) && (
           <CheckboxRow
             title={t('roster.columns.hasHeader')}
             titleVariant="label"

@@ -44,6 +44,21 @@ it('does not import until a person with no position has one', async () => {
   expect(screen.getByRole('button', {name: 'Import'})).toBeDisabled();
 });
 
+it('skips the people with no position on request', async () => {
+  const platform = await pickFixture('namesakes.csv');
+  await pressButton('Position for 1 person: Choose');
+  await chooseOption('Skip people with no position');
+  await confirmImport('Import 2 people');
+  expect(await readStoredRecords(platform, 'people')).toMatchObject([{externalId: '1'}, {externalId: '2'}]);
+});
+
+it('previews the sheet that the user chooses', async () => {
+  await pickFixture('two-sheets.xlsx');
+  await pressButton('Sheet 1 of 2: North');
+  await chooseOption('South');
+  expect(await screen.findByText('Omar Haddad')).toBeOnTheScreen();
+});
+
 it('adds the people of a workbook as candidates on request', async () => {
   const platform = await pickFixture('applicants.xlsx');
   await pressButton(/^Add new people as/);

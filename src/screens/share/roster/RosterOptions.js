@@ -7,6 +7,9 @@ import {selectPositions} from '../../../redux/selectors/positionSelectors';
 import {useCountText} from '../useCountText';
 import {OptionRow} from './OptionRow';
 
+// No record id contains a colon.
+const SKIP_OPTION = ':skip';
+
 /** The choices for what the list leaves open. */
 export function RosterOptions({plan: {roster}, choices, sheetChooser, onChange}) {
   const {t} = useTranslation();
@@ -21,6 +24,11 @@ export function RosterOptions({plan: {roster}, choices, sheetChooser, onChange})
     return null;
   }
 
+  function chooseDefaultPosition(value) {
+    const skipsUnassigned = value === SKIP_OPTION;
+    onChange({skipsUnassigned, defaultPositionId: skipsUnassigned ? null : value});
+  }
+
   return (
     <RowGroup>
       {sheetChooser}
@@ -28,11 +36,11 @@ export function RosterOptions({plan: {roster}, choices, sheetChooser, onChange})
         <OptionRow
           title={getCountText('roster.options.defaultPosition', untitledCount)}
           options={[
+            {value: SKIP_OPTION, label: t('roster.options.skipUntitled')},
             ...positions.map(({id, title}) => ({value: id, label: title})),
-            {value: null, label: t('roster.options.skipUntitled')},
           ]}
-          value={choices.defaultPositionId}
-          onChange={defaultPositionId => onChange({defaultPositionId})}
+          value={choices.skipsUnassigned ? SKIP_OPTION : choices.defaultPositionId}
+          onChange={chooseDefaultPosition}
         />
       )}
       {hasUnstatedKind && (

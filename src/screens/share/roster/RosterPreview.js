@@ -35,7 +35,7 @@ export function RosterPreview({table, sheetChooser, onImport}) {
     if (unresolvedField) {
       return t('roster.hints.chooseColumn', {field: t(`roster.fields.${unresolvedField}`)});
     }
-    if (choices.defaultPositionId === undefined && plan.rows.some(row => row.reason === 'noPosition')) {
+    if (plan.rows.some(row => row.outcome === 'unassigned')) {
       return t('roster.hints.choosePosition');
     }
     return changes.people.length > 0 ? null : t('files.import.nothingNew');

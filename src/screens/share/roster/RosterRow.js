@@ -4,7 +4,13 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {Caption} from '../../../components/text/Caption';
 import {joinDetails} from '../../../components/text/joinDetails';
 
-const OUTCOME_TONES = {added: 'green', updated: 'tint', unchanged: 'neutral', skipped: 'yellow'};
+const OUTCOME_TONES = {
+  added: 'green',
+  updated: 'tint',
+  unchanged: 'neutral',
+  skipped: 'yellow',
+  unassigned: 'orange',
+};
 
 /** One row of a roster import plan: the person's details, what changes, or why it is skipped. */
 export function RosterRow({row, positions}) {
@@ -43,6 +49,9 @@ export function RosterRow({row, positions}) {
           field: field && t(`roster.fields.${field}`),
         }),
       ];
+    }
+    if (row.outcome === 'unassigned') {
+      return [];
     }
     if (row.outcome === 'updated') {
       return describeChanges();

@@ -21,6 +21,10 @@ const OUTCOME_CARDS = [
   {outcome: 'skipped', icon: 'account-off-outline', accent: 'yellow'},
 ];
 
+function getCountedOutcome({outcome}) {
+  return outcome === 'unassigned' ? 'added' : outcome;
+}
+
 function NewPositionsNotice({positions}) {
   const getCountText = useCountText();
   const titles = positions.slice(0, MAX_LISTED_TITLE_COUNT).map(({title}) => title);
@@ -37,7 +41,7 @@ function NewPositionsNotice({positions}) {
 export function RosterRowList({plan: {rows, changes}, children}) {
   const {t} = useTranslation();
   const positions = {...useSelector(selectPositionsById), ...indexById(changes.positions)};
-  const rowsByOutcome = useMemo(() => groupBy(rows, row => row.outcome), [rows]);
+  const rowsByOutcome = useMemo(() => groupBy(rows, getCountedOutcome), [rows]);
   const [outcomeFilter, setOutcomeFilter] = useState(null);
 
   const header = (

@@ -17,8 +17,8 @@ export function useRosterPlan(table) {
     hasHeader: table.hasHeader,
     columnMapping: {},
     defaultKind: 'employee',
-    // Undefined until the user answers. Null skips the people with no position.
-    defaultPositionId: undefined,
+    defaultPositionId: null,
+    skipsUnassigned: false,
     includesInactive: false,
     samePersonChoices: {},
   });
