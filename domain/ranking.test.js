@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
-import {pickLatestEvaluations, rankEvaluations} from './ranking.js';
+import {createRanking, pickLatestEvaluations, rankEvaluations} from './ranking.js';
 import {buildEvaluation} from './testing/builders.js';
 
 function rankScores(scores) {
@@ -48,5 +48,31 @@ describe('pickLatestEvaluations', () => {
     const earlier = buildEvaluation({createdAt: '2026-12-14T09:00:00.000Z'});
     const later = buildEvaluation({createdAt: '2026-12-14T15:00:00.000Z'});
     assert.deepEqual(pickLatestEvaluations([earlier, later]), [later]);
+  });
+});
+
+describe('createRanking', () => {
+  const evaluations = [
+    buildEvaluation({id: 'interview', score: 90, date: '2026-03-31', personKind: 'candidate'}),
+    buildEvaluation({id: 'review', score: 70, date: '2026-09-30'}),
+    buildEvaluation({id: 'other', score: 80, date: '2026-06-30', personId: 'person-2'}),
+  ];
+
+  function listRanks(filters) {
+    const noFilters = {kind: null, dateRange: {startDate: null, endDate: null}, isLatestOnly: false};
+    return createRanking(evaluations, {...noFilters, ...filters}).map(({rank, id}) => `${rank} ${id}`);
+  }
+
+  it('filters by the kind at the time of rating before it ranks', () => {
+    assert.deepEqual(listRanks({kind: 'employee'}), ['1 other', '2 review']);
+  });
+
+  it('keeps the latest of a person, not the highest', () => {
+    assert.deepEqual(listRanks({isLatestOnly: true}), ['1 other', '2 review']);
+  });
+
+  it('takes the latest of a person from within the date range', () => {
+    const dateRange = {startDate: '2026-03-31', endDate: '2026-06-30'};
+    assert.deepEqual(listRanks({dateRange, isLatestOnly: true}), ['1 interview', '2 other']);
   });
 });
