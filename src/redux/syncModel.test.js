@@ -4,13 +4,8 @@ import {indexById} from '@facetwise/domain/collections.js';
 import {getNameKey} from '@facetwise/domain/names.js';
 import {getLiveRecords, isLive} from '@facetwise/domain/records.js';
 import {createItem, isStandard, mapCollections} from '@facetwise/domain/standards/standardItems.js';
-import fc from 'fast-check';
 import {setImmediate as waitForNextTick} from 'node:timers/promises';
-import {setUpTestApi} from '../testing/workspace/setUpTestApi';
-import {selectFacets} from './selectors/facetSelectors';
-import {selectPositions} from './selectors/positionSelectors';
-import {selectUnpublishedChangeCount} from './selectors/standardsSelectors';
-import {enqueuePull} from './slices/syncQueueSlice';
+import {buildStandardFacet, buildStandardPerson, buildStandardPosition} from '../../server/testing/builders';
 import {EDIT_COMMANDS} from '../testing/syncModel/editCommands';
 import {startModelPhone} from '../testing/syncModel/startModelPhone';
 import {
@@ -19,13 +14,30 @@ import {
   SYNC_COMMANDS,
   WORKSPACE_COMMANDS,
 } from '../testing/syncModel/syncCommands';
+import {setUpTestApi} from '../testing/workspace/setUpTestApi';
+import {selectFacets} from './selectors/facetSelectors';
+import {selectPositions} from './selectors/positionSelectors';
+import {selectUnpublishedChangeCount} from './selectors/standardsSelectors';
+import {enqueuePull} from './slices/syncQueueSlice';
 import {publishStandards} from './thunks/standardsThunks';
+
+import fc from 'fast-check';
 
 const RUN_COUNT = Number(process.env.SYNC_MODEL_RUN_COUNT ?? 100);
 const SEED = Number(process.env.SYNC_MODEL_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + RUN_COUNT * 2000;
 
 const COMMANDS = {...EDIT_COMMANDS, ...SYNC_COMMANDS, ...WORKSPACE_COMMANDS, ...FAULT_COMMANDS};
+
+// Both phones start with these, so that their edits often concern the same items.
+const INITIAL_STANDARDS = {
+  facets: [buildStandardFacet(), buildStandardFacet({id: 'facet-2', name: 'Accuracy'})],
+  positions: [
+    buildStandardPosition({title: 'Cook'}),
+    buildStandardPosition({id: 'position-2', title: 'Driver'}),
+  ],
+  people: [buildStandardPerson()],
+};
 
 function weighCommands(commands, weight) {
   return {arbitrary: fc.constantFrom(...Object.keys(commands)), weight};
@@ -121,6 +133,7 @@ function expectUsableRecords(phone) {
 async function runScenario({secondPhoneRole, steps}) {
   await api.reset();
   await api.setRole('evaluator', secondPhoneRole);
+  await api.publishStandards(INITIAL_STANDARDS);
   const phones = [await startModelPhone(api, 'compiler'), await startModelPhone(api, 'evaluator')];
   try {
     for (const step of steps) {

@@ -1,9 +1,10 @@
 import {buildEvaluation, buildPerson, buildPosition} from '@facetwise/domain/testing/builders.js';
 import {TEST_LOGINS} from '../../../dev/api/testLogins';
-import {ApiError} from '../../services/api/ApiError';
-import {startPhone} from '../workspace/startPhone';
+import {enqueuePull} from '../../redux/slices/syncQueueSlice';
 import {PULL_ID} from '../../redux/slices/syncRecords';
 import {retryStorageWrite} from '../../redux/thunks/retryStorageWrite';
+import {ApiError} from '../../services/api/ApiError';
+import {startPhone} from '../workspace/startPhone';
 import {findMissingReferences} from './findMissingReferences';
 
 /**
@@ -46,6 +47,7 @@ export async function startModelPhone(api, role) {
     people: [buildPerson({id: ids.personId, positionId: ids.positionId})],
     evaluations: [evaluation],
   });
+  await phone.dispatchAndWait(enqueuePull());
   let createdIdCount = 0;
 
   Object.assign(phone, {
