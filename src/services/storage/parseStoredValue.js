@@ -1,17 +1,16 @@
 import * as recordSchemas from '@facetwise/domain/schemas/phoneRecords.js';
-import {hasCorrectScore} from '@facetwise/domain/score.js';
 import {createShapeCheck} from './createShapeCheck';
+import {isIntactEvaluation} from './isIntactEvaluation';
 import {connectionSchema, noticeSchema, queueEntrySchema, settingsSchema} from './storedSchemas';
 
 const isPerson = createShapeCheck(recordSchemas.personSchema);
 const isPersonTombstone = createShapeCheck(recordSchemas.personTombstoneSchema);
-const isEvaluation = createShapeCheck(recordSchemas.evaluationSchema);
 
 const VALUE_CHECKS = {
   facets: createShapeCheck(recordSchemas.facetSchema),
   positions: createShapeCheck(recordSchemas.positionSchema),
   people: value => isPerson(value) || isPersonTombstone(value),
-  evaluations: value => isEvaluation(value) && hasCorrectScore(value),
+  evaluations: isIntactEvaluation,
   syncQueue: createShapeCheck(queueEntrySchema),
   syncNotices: createShapeCheck(noticeSchema),
   settings: createShapeCheck(settingsSchema),

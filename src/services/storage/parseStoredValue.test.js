@@ -18,6 +18,11 @@ test.each([
   ['evaluations/draft', '"status":"draft"', '"status":"complete"'],
   ['evaluations/complete', '"facetName":"Safety"', '"facetName":7'],
   ['evaluations/complete', '"date":"2026-12-14"', '"date":"2026-1"'],
+  ['evaluations/complete', '"ratings":[{"facetId":"teamwork"', '"ratings":[{"facetId":"teamworx"'],
+  ['evaluations/complete', '"value":90', '"value":"90"'],
+  ['evaluations/complete', '"note":""', '"note":null'],
+  // Both ratings of this evaluation are 50, so its score does not reveal a wrong weight.
+  ['evaluations/imported', '"weight":8', '"weight":80'],
   ['evaluations/complete', '"score":76', '"score":null'],
   ['evaluations/complete', '"score":76', '"score":36'],
   ['evaluations/complete', '"value":90', '"value":10'],

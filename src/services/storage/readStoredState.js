@@ -8,7 +8,6 @@ import {
   getQuarantineKey,
   getRecordKey,
   MAX_KEYS_PER_CALL,
-  parseRecordKey,
   SINGLETON_NAMES,
   TOMBSTONE,
 } from './storageFormat';
@@ -27,24 +26,38 @@ async function assertSupportedFormat(storage) {
   }
 }
 
-function addEntry({storedState, unreadableKeys, obsoleteKeys}, key, json) {
-  const {collectionName, recordId} = parseRecordKey(key);
-  const isSingleton = SINGLETON_NAMES.includes(key);
-  if (!isSingleton && !COLLECTION_NAMES.includes(collectionName)) {
-    return;
+/** Resolves to the readable records of `collectionName` by id, and adds its other keys to `result`. */
+async function readCollection({storage, keys, result}, collectionName) {
+  const keyPrefix = getRecordKey(collectionName, '');
+  const recordKeys = keys.filter(key => key.startsWith(keyPrefix));
+  const records = {};
+  for (const chunkKeys of splitIntoChunks(recordKeys, MAX_KEYS_PER_CALL)) {
+    const entries = await readEntries(storage, chunkKeys);
+    for (const key of chunkKeys) {
+      const record = parseStoredValue(entries[key], collectionName, key.slice(keyPrefix.length));
+      if (record !== null) {
+        records[record.id] = record;
+      } else if (entries[key] === TOMBSTONE) {
+        result.obsoleteKeys.push(key);
+      } else {
+        result.unreadableKeys.add(key);
+      }
+    }
   }
-  if (json === TOMBSTONE) {
-    obsoleteKeys.push(key);
-    return;
+  return records;
+}
+
+/** Resolves to the value of the singleton `key`, or to null if it is absent or unreadable. */
+async function readSingleton({storage, keys, result}, key) {
+  if (!keys.includes(key)) {
+    return null;
   }
-  const value = parseStoredValue(json, collectionName, recordId);
+  const entries = await readEntries(storage, [key]);
+  const value = parseStoredValue(entries[key], key);
   if (value === null) {
-    unreadableKeys.add(key);
-  } else if (isSingleton) {
-    storedState[key] = value;
-  } else {
-    storedState[collectionName][recordId] = value;
+    result.unreadableKeys.add(key);
   }
+  return value;
 }
 
 /** Deleting a person erases the name, which a quarantined copy of their record may still contain. */
@@ -64,14 +77,12 @@ export async function readStoredState(storage) {
   }
   await assertSupportedFormat(storage);
 
-  const result = {
-    storedState: Object.fromEntries(COLLECTION_NAMES.map(collectionName => [collectionName, {}])),
-    unreadableKeys: new Set(),
-    obsoleteKeys: [],
-  };
-  for (const chunkKeys of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
-    const entries = await readEntries(storage, chunkKeys);
-    chunkKeys.forEach(key => addEntry(result, key, entries[key]));
+  const result = {storedState: {}, unreadableKeys: new Set(), obsoleteKeys: []};
+  for (const name of COLLECTION_NAMES) {
+    result.storedState[name] = await readCollection({storage, keys, result}, name);
+  }
+  for (const name of SINGLETON_NAMES) {
+    result.storedState[name] = await readSingleton({storage, keys, result}, name);
   }
   result.obsoleteKeys.push(...listErasedQuarantineKeys(keys, result.storedState.people));
   return result;
