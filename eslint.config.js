@@ -73,7 +73,7 @@ module.exports = [
     languageOptions: {globals: globals.node},
   },
   {files: ['dev/preview/**', 'e2e/**'], languageOptions: {globals: globals.browser}},
-  {files: ['src/testing/**'], languageOptions: {globals: globals.jest}},
+  {files: ['src/testing/**', 'benchmarks/app/**'], languageOptions: {globals: globals.jest}},
 
   restrictImports(['index.js', 'src/platform/**', 'server/**'], []),
   {...restrictAppImports(['src/**'], []), ignores: [...TEST_FILES, 'src/platform/**']},
