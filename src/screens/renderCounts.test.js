@@ -10,7 +10,7 @@ import {generateState} from '../testing/generateState';
 import {buildConnection, buildStateWithPerson} from '../testing/reducerTesting';
 import {launchApp} from '../testing/renderApp';
 import {createStorageWithState} from '../testing/storageTesting';
-import {pressButton, pressTab} from '../testing/userActions';
+import {findSlider, pressButton, pressTab} from '../testing/userActions';
 import {FacetRatingCard} from './evaluator/rating/FacetRatingCard';
 import {LiveScore} from './evaluator/rating/LiveScore';
 import {RatingScreen} from './evaluator/rating/RatingScreen';
@@ -25,11 +25,12 @@ function listElements(rootElement) {
 
 describe('on the Rating screen', () => {
   let storage;
+  let slider;
 
-  /** Fires `eventName` on the first slider, and resolves to the elements that rendered: those with new props. */
+  /** Fires `eventName` on `slider`, and resolves to the elements that rendered: those with new props. */
   async function operateSlider(eventName) {
     const previousProps = new Set(listElements(screen.UNSAFE_root).map(element => element.props));
-    await act(async () => fireEvent(screen.getAllByTestId('rating-slider')[0], eventName, 35));
+    await act(async () => fireEvent(slider, eventName, 35));
     return listElements(screen.UNSAFE_root).filter(element => !previousProps.has(element.props));
   }
 
@@ -50,6 +51,8 @@ describe('on the Rating screen', () => {
     await pressTab('Evaluator');
     await pressButton(/Ana Ribeiro/);
     await pressButton('Continue draft');
+    slider = await findSlider('Teamwork');
+    fireEvent(slider, 'slidingStart');
   });
 
   test('moving a slider renders only its card and the score', async () => {
