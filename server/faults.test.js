@@ -121,6 +121,7 @@ describe('two instances on one database', () => {
 
   it('reports a database outage on /health, and recovers by itself', async () => {
     await stack.database.setConnectionsAllowed(false);
+    await stack.database.terminateConnections();
     assertError(await stack.client.sendRequest('GET', '/health'), 503, 'unavailable');
     await stack.database.setConnectionsAllowed(true);
     assert.equal((await stack.client.sendRequest('GET', '/health')).status, 200);

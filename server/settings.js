@@ -54,7 +54,7 @@ const VARIABLES = {
   },
 };
 
-/** Throws an Error that names every invalid variable of `environment`. Values are omitted: they hold secrets. */
+/** Throws an Error that names every invalid variable of `environment`. It omits values, which are secret. */
 export function readSettings(environment) {
   const values = {};
   const problems = [];

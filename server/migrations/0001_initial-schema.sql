@@ -85,7 +85,8 @@ CREATE TABLE standard_people (
   changed_at timestamptz NOT NULL,
   PRIMARY KEY (workspace_id, id),
   CONSTRAINT live_person_is_complete CHECK (deleted OR num_nulls(name, kind, position_id) = 0),
-  CONSTRAINT tombstone_is_empty CHECK (NOT deleted OR num_nonnulls(name, kind, position_id, external_id, team) = 0)
+  CONSTRAINT tombstone_is_empty
+    CHECK (NOT deleted OR num_nonnulls(name, kind, position_id, external_id, team) = 0)
 );
 CREATE INDEX ON standard_people (workspace_id, changed_at);
 

@@ -74,7 +74,7 @@ export function describeOnPostgres(title, defineTests) {
   describeOnStorage(`${title} (PostgreSQL)`, openPostgresStorage, defineTests);
 }
 
-/** Defines the tests of `defineTests(api)` once for each set of repositories. Every test starts with no data. */
+/** Calls `defineTests(api)` once for each set of repositories. Every test starts with no data. */
 export function describeContract(title, defineTests) {
   describeOnStorage(`${title} (in memory)`, openMemoryStorage, defineTests);
   describeOnPostgres(title, defineTests);

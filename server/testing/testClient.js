@@ -28,8 +28,9 @@ export function readSignInCode(sentEmails, email) {
 }
 
 /**
- * Returns an anonymous API client. `sendRequest(method, url, body)` resolves to `{status, headers, body}`, and `fetchBody`
- * resolves to the body alone and rejects unless the status is 2xx. A string `body` is sent verbatim.
+ * Returns an API client, anonymous unless `token` is set. `sendRequest(method, url, body)` resolves to
+ * `{status, headers, body}`. `fetchBody` resolves to the body alone, and rejects unless the status is 2xx. A
+ * string `body` is sent verbatim.
  */
 export function createTestClient({transport, sentEmails, token}) {
   async function sendRequest(method, url, body) {
