@@ -180,6 +180,18 @@ describe('unpublished changes', () => {
     assert.deepEqual(positions['position-1'], buildPosition(STANDARD));
   });
 
+  test('a restored position takes its title back from a local one', () => {
+    const {positions} = mergeRecords(
+      {positions: [buildPosition({id: 'position-2'}), buildPosition({...CHANGED_STANDARD, deleted: true})]},
+      {people: [buildPerson()]},
+    );
+
+    assert.deepEqual(
+      Object.values(positions).map(({title}) => title),
+      ['Barista (local)', 'Barista'],
+    );
+  });
+
   test('a deleted position is restored when a pulled person is assigned to it', () => {
     const {positions, changes} = mergeRecords(
       {positions: [buildPosition({...CHANGED_STANDARD, deleted: true})]},

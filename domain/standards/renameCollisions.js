@@ -18,8 +18,13 @@ function renameRecords({liveRecords, renamableRecords, nameField, maxLength}) {
   const reservedKeys = new Set(liveRecords.filter(record => !isRenamable(record)).map(getRecordKey));
   const usedNameKeys = new Set([...reservedKeys, ...renamableRecords.map(getRecordKey)]);
 
+  // The first record with a name keeps it, and a changed standard has priority over a local record.
+  const orderedRecords = [...renamableRecords].sort(
+    (first, second) => isStandard(second) - isStandard(first),
+  );
+
   const renamedRecords = [];
-  for (const record of renamableRecords) {
+  for (const record of orderedRecords) {
     if (reservedKeys.has(getRecordKey(record))) {
       const name = createUniqueName({
         name: record[nameField],

@@ -53,13 +53,15 @@ export const connectionSlice = createSlice({
       removeWorkspace(state);
       state.connection.account = null;
     },
-    connectWorkspace(state, {payload: {id, code, name, role}}) {
+    connectWorkspace(state, {payload: {id, code, name, role, connectionId}}) {
       removeWorkspace(state);
       state.connection.workspace = {
         id,
         code,
         name,
         role,
+        // Differs each time that the phone connects, also to the same workspace.
+        connectionId,
         currentPeriodLabel: null,
         // The server's cursor for incremental pulls, which is the time of its latest publish.
         lastPullAt: null,

@@ -1,5 +1,5 @@
 import {createPublishItems, createWithdrawalItems} from '@facetwise/domain/standards/publishing.js';
-import {selectWorkspace} from '../selectors/connectionSelectors';
+import {selectIsCompiler, selectWorkspace} from '../selectors/connectionSelectors';
 import {selectPublishableRecords} from '../selectors/standardsSelectors';
 import {updateWorkspace} from '../slices/connectionSlice';
 import {applyPublish, applyWithdrawal, revertStandards} from '../slices/standardsSlice';
@@ -7,9 +7,11 @@ import {sendWorkspaceRequest} from './apiRequests';
 
 function sendStandards(body, createSuccessAction) {
   return async (dispatch, getState) => {
-    const workspaceId = selectWorkspace(getState())?.id;
+    const connectionId = selectWorkspace(getState())?.connectionId;
     await dispatch(sendWorkspaceRequest({method: 'PUT', path: '/standards', body}));
-    if (selectWorkspace(getState())?.id === workspaceId) {
+
+    // After a disconnect or a demotion, a record that differs from `body` is not a change to publish.
+    if (selectIsCompiler(getState()) && selectWorkspace(getState()).connectionId === connectionId) {
       dispatch(createSuccessAction(body));
     }
   };

@@ -6,11 +6,12 @@ import {startPhone} from '../../testing/workspace/startPhone';
 import {selectPersonCount} from '../selectors/personSelectors';
 import {selectLastPullResult, selectUnpublishedChangeCount} from '../selectors/standardsSelectors';
 import {selectConnectionNotices} from '../selectors/syncSelectors';
-import {deletePerson} from '../slices/peopleSlice';
+import {deletePerson, updatePerson} from '../slices/peopleSlice';
 import {renamePosition} from '../slices/positionsSlice';
 import {moveEvaluations} from '../slices/standardsSlice';
 import {enqueuePull} from '../slices/syncQueueSlice';
 import {discardChanges, publishStandards, withdrawStandard} from './standardsThunks';
+import {disconnectPhone, joinWorkspace} from './workspaceThunks';
 
 const PULL_ROUTE = /^GET .*standards$/;
 const RENAME_TO_BAKER = renamePosition({id: 'position-1', title: 'Baker'});
@@ -81,6 +82,22 @@ test('a pull completes a publish whose response was lost', async () => {
   await phone.dispatchAndWait(enqueuePull());
 
   expect(Object.values(phone.getState().positions)).toMatchObject([{title: 'Barista', origin: 'standard'}]);
+});
+
+test('a publish response that arrives after reconnecting does not withdraw the erased people', async () => {
+  const phone = await startPhoneWithPublishedPerson();
+  await phone.setOnline(false);
+  phone.dispatch(updatePerson(buildPerson({team: 'Harbour'})));
+  const heldResponse = phone.network.holdResponse(/^PUT .*standards$/);
+  const publish = phone.dispatch(publishStandards({}));
+  const deliverResponse = await heldResponse;
+
+  await phone.dispatch(disconnectPhone());
+  await phone.dispatch(joinWorkspace(api.workspace.code));
+  deliverResponse();
+  await publish;
+
+  expect(selectUnpublishedChangeCount(phone.getState())).toBe(0);
 });
 
 test('discarding changes restores an edited position and a deleted person', async () => {

@@ -1,3 +1,4 @@
+import {createId} from '../../services/createId';
 import {selectWorkspace} from '../selectors/connectionSelectors';
 import {
   connectWorkspace,
@@ -18,7 +19,7 @@ export function switchWorkspace(workspace) {
       dispatch(enqueuePull());
     } else {
       await dispatch(resetPullCursor());
-      dispatch(connectWorkspace(workspace));
+      dispatch(connectWorkspace({...workspace, connectionId: createId()}));
     }
   };
 }

@@ -66,7 +66,7 @@ export const WORKSPACE_COMMANDS = {
     const url = `/workspaces/${api.workspace.id}/members/${api.accounts.evaluator.userId}`;
     return api.compiler.sendRequest('PATCH', url, {role: first % 2 === 0 ? 'compiler' : 'evaluator'});
   },
-  /** Disconnects and joins again, then queues the evaluations that returned to complete. */
+  /** Disconnects during a submit and joins again, then queues the evaluations that returned to complete. */
   async reconnectPhone({api, phone}) {
     await recoverPhone(phone);
     phone.dispatch(enqueueSubmits(Object.keys(phone.getState().evaluations)));

@@ -76,7 +76,7 @@ test('Retry sends a failed entry before its backoff ends', async () => {
 
   await pressButton('Retry');
 
-  await expectText('All submitted');
+  await expectText('Nothing left to submit');
 });
 
 test('the evaluation of an erased person is rejected with the reason', async () => {
