@@ -56,6 +56,7 @@ function createResult(personScores, position, {publishedPeopleById, calibration}
     personName: publishedPerson?.name ?? personName,
     personKind,
     origin: publishedPerson ? 'standard' : 'local',
+    externalId: publishedPerson?.externalId ?? null,
     team: publishedPerson?.team ?? null,
     positionId: position.positionId,
     positionTitle: position.positionTitle,

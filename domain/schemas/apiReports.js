@@ -63,6 +63,7 @@ export const personResultSchema = createObjectSchema({
   personName: stringSchema,
   personKind: kindSchema,
   origin: originSchema,
+  externalId: fields.externalIdSchema,
   team: teamSchema,
   positionId: idSchema,
   positionTitle: stringSchema,
@@ -80,6 +81,7 @@ export const unevaluatedPersonSchema = createObjectSchema({
   name: stringSchema,
   kind: kindSchema,
   positionTitle: stringSchema,
+  externalId: fields.externalIdSchema,
   team: teamSchema,
 });
 

@@ -44,11 +44,12 @@ const SELECT_PERIOD_LABELS = `
   SELECT period_label FROM evaluations WHERE workspace_id = $1 AND voided_at IS NULL
   GROUP BY period_label ORDER BY max(date) DESC, period_label`;
 
-const SELECT_LIVE_PEOPLE =
-  'SELECT id, name, team FROM standard_people WHERE workspace_id = $1 AND NOT deleted';
+const SELECT_LIVE_PEOPLE = `
+  SELECT id, name, external_id AS "externalId", team
+  FROM standard_people WHERE workspace_id = $1 AND NOT deleted`;
 
 const SELECT_UNEVALUATED_PEOPLE = `
-  SELECT person.id, name, kind, title AS "positionTitle", team
+  SELECT person.id, name, kind, title AS "positionTitle", external_id AS "externalId", team
   FROM standard_people person
   JOIN standard_positions ON standard_positions.workspace_id = $1 AND standard_positions.id = position_id
   WHERE person.workspace_id = $1 AND NOT person.deleted AND ($3::text IS NULL OR kind = $3)

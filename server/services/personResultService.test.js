@@ -40,7 +40,7 @@ describeContract('person results', api => {
     const submissions = [70, 80, 90].map(score =>
       buildScoredSubmission(score, {id: `scored-${score}`, personKind: 'candidate'}),
     );
-    await publishPeople(compiler, [{kind: 'candidate', team: 'Downtown'}]);
+    await publishPeople(compiler, [{kind: 'candidate', externalId: '0042', team: 'Downtown'}]);
     for (const [index, member] of panel.entries()) {
       await member.submitEvaluation(submissions[index]);
     }
@@ -57,6 +57,7 @@ describeContract('person results', api => {
           personName: 'Ana Ribeiro',
           personKind: 'candidate',
           origin: 'standard',
+          externalId: '0042',
           team: 'Downtown',
           positionId: 'position-1',
           positionTitle: 'Barista',
@@ -169,11 +170,18 @@ describeContract('person results', api => {
 
   it('lists a person as unevaluated only in periods without their evaluation', async () => {
     const {compiler, evaluator} = await createTeam(api.client);
-    await publishPeople(compiler, [{}]);
+    await publishPeople(compiler, [{externalId: '0042'}]);
     await evaluator.submitEvaluation(buildSubmission());
     assert.equal((await compiler.getBody('/unevaluated-people?periodLabel=Q4+2026')).totalCount, 0);
     assert.deepEqual((await compiler.getBody('/unevaluated-people?periodLabel=Q1+2027')).people, [
-      {id: 'person-1', name: 'Ana Ribeiro', kind: 'employee', positionTitle: 'Barista', team: null},
+      {
+        id: 'person-1',
+        name: 'Ana Ribeiro',
+        kind: 'employee',
+        positionTitle: 'Barista',
+        externalId: '0042',
+        team: null,
+      },
     ]);
   });
 
