@@ -1,9 +1,8 @@
-const DATE_PREFIX_PATTERN = /^\d{4}-\d{2}-\d{2}/;
+export const DATE_PREFIX_PATTERN = /^\d{4}-\d{2}-\d{2}/;
 
 function createObjectCheck({required = [], properties}) {
   const fields = Object.entries(properties).map(([name, schema]) => ({
     name,
-    isRequired: required.includes(name),
     hasShape: createShapeCheck(schema),
   }));
   return value => {
@@ -12,8 +11,8 @@ function createObjectCheck({required = [], properties}) {
     }
     // An indexed loop avoids an iterator and a callback for each field of each stored record.
     for (let index = 0; index < fields.length; index += 1) {
-      const {name, isRequired, hasShape} = fields[index];
-      if (!hasShape(value[name]) && (isRequired || name in value)) {
+      const {name, hasShape} = fields[index];
+      if (!hasShape(value[name]) && (name in value || required.includes(name))) {
         return false;
       }
     }

@@ -1,3 +1,4 @@
+import {evaluationSchema} from '@facetwise/domain/schemas/phoneRecords.js';
 import storedValues from './fixtures/storage-format-1.json';
 import {parseStoredValue} from './parseStoredValue';
 
@@ -32,4 +33,9 @@ test.each([
 ])('%s is unreadable when %s becomes %s', (key, intactText, damagedText) => {
   const json = JSON.stringify(storedValues[key]).replace(intactText, damagedText);
   expect(parseStoredValue(json, ...key.split('/'))).toBeNull();
+});
+
+test.each(evaluationSchema.required)('a scored evaluation without %s is unreadable', fieldName => {
+  const json = JSON.stringify({...storedValues['evaluations/complete'], [fieldName]: undefined});
+  expect(parseStoredValue(json, 'evaluations', 'complete')).toBeNull();
 });
