@@ -1,9 +1,9 @@
 import {COMMON_FACET_IDS} from '../catalog/commonFacets.js';
 import {isDraft} from '../evaluations.js';
-import {isLive} from '../records.js';
+import {hasUniqueFacets, isLive} from '../records.js';
 import {createValidator} from '../schemas/createValidator.js';
 import * as schemas from '../schemas/phoneRecords.js';
-import {calculateScore, joinRatings} from '../score.js';
+import {hasCorrectScore} from '../score.js';
 import {FileError} from './FileError.js';
 import {FILE_COLLECTION_NAMES} from './jsonFormat.js';
 import {mapCollectionChunks} from './mapCollectionChunks.js';
@@ -29,8 +29,7 @@ function assertSchema(record, findSchemaError) {
 }
 
 function assertUniqueFacets(record, entries) {
-  const facetIds = new Set(entries.map(entry => entry.facetId));
-  assertRule(facetIds.size === entries.length, 'invalidRecord', record, 'facetId must not repeat');
+  assertRule(hasUniqueFacets(entries), 'invalidRecord', record, 'facetId must not repeat');
 }
 
 function assertReference(record, recordsById, referencedId) {
@@ -61,18 +60,6 @@ function validatePerson(person, {positions}) {
   }
   assertSchema(person, findPersonError);
   assertReference(person, positions, person.positionId);
-}
-
-function hasCorrectScore(evaluation) {
-  if (isDraft(evaluation)) {
-    return evaluation.score === null && evaluation.profileSnapshot.length === 0;
-  }
-  const weightedRatings = joinRatings(evaluation.profileSnapshot, evaluation.ratings);
-  return (
-    evaluation.score !== null &&
-    weightedRatings.every(({value}) => value !== null) &&
-    evaluation.score === calculateScore(weightedRatings)
-  );
 }
 
 function validateEvaluation(evaluation, {facets, positions, people}) {

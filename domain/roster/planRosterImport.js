@@ -3,7 +3,7 @@ import {createUpdatedRecord, exceedsPersonLimit} from '../files/importedRecords.
 import {matchPeople} from '../files/matchPeople.js';
 import {LANGUAGES} from '../languages.js';
 import {getNameKey} from '../names.js';
-import {createPerson, createPosition, getLiveRecords} from '../records.js';
+import {createPerson, createPosition, getLiveRecords, isLive} from '../records.js';
 
 /** A seeded position is found by its title in any language. A title in the app's `language` takes precedence. */
 function indexPositionIdsByTitle({positions, language}) {
@@ -15,9 +15,11 @@ function indexPositionIdsByTitle({positions, language}) {
 }
 
 /** Gives each of `rosterPeople` an `id` and a `positionId`, and creates a position for each unknown title. */
-function assignIds(rosterPeople, phone, {importId, timestamp, defaultPositionId = null}) {
+function assignIds(rosterPeople, phone, {importId, timestamp, defaultPositionId}) {
   const positionIds = indexPositionIdsByTitle(phone);
   const newPositions = [];
+  // A pull can delete the chosen position while the preview is open.
+  const liveDefaultId = isLive(phone.positions[defaultPositionId]) ? defaultPositionId : null;
 
   function resolvePositionId({positionTitle, rowNumber}) {
     const titleKey = getNameKey(positionTitle);
@@ -32,7 +34,7 @@ function assignIds(rosterPeople, phone, {importId, timestamp, defaultPositionId 
   const filePeople = rosterPeople.map(person => ({
     ...person,
     id: `${importId}-person-${person.rowNumber}`,
-    positionId: person.positionTitle === null ? defaultPositionId : resolvePositionId(person),
+    positionId: person.positionTitle === null ? liveDefaultId : resolvePositionId(person),
   }));
   return {filePeople, newPositions};
 }

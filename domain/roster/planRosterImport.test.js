@@ -54,6 +54,15 @@ describe('planRosterImport', () => {
     assert.equal(plan.changes.people[0].positionId, 'local-cook');
   });
 
+  it('does not assign a defaultPositionId that has been deleted', () => {
+    const plan = planImport(
+      'Name\nAna',
+      {positions: [buildPosition({deleted: true})]},
+      {defaultPositionId: 'position-1'},
+    );
+    assert.equal(plan.rows[0].outcome, 'unassigned');
+  });
+
   it('moves a person whose employee number has another job title', () => {
     assert.deepEqual(planImport(MOVE_ANA, {people: [ANA]}).changes.people, [
       {...ANA, positionId: 'local-driver'},
