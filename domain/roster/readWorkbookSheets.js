@@ -4,6 +4,8 @@ import {FileError} from '../files/FileError.js';
 import {BYTES_PER_MEGABYTE} from '../limits.js';
 
 const MAX_UNCOMPRESSED_MEGABYTES = 100;
+// A stray value in Excel's last column would otherwise pad its row to 16,384 cells.
+const MAX_COLUMN_COUNT = 500;
 
 /** Returns the text that Excel shows, such as `007`, except that a long number keeps all of its digits. */
 function getCellText(cell) {
@@ -15,7 +17,9 @@ function getCellText(cell) {
 }
 
 function readRows(sheet) {
-  const rows = Array.from(sheet['!data'] ?? [], cells => Array.from(cells ?? [], getCellText));
+  const rows = Array.from(sheet['!data'] ?? [], cells =>
+    Array.from(cells?.slice(0, MAX_COLUMN_COUNT) ?? [], getCellText),
+  );
   // A cell that is merged down a column, such as one position for several people, applies to each of its rows.
   for (const {s: start, e: end} of sheet['!merges'] ?? []) {
     const [firstRow, ...otherRows] = rows.slice(start.r, end.r + 1);
