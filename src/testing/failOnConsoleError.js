@@ -1,7 +1,8 @@
 import {format} from 'node:util';
 
 // These components update from their own timers, which a test with real timers cannot wrap in act.
-const LIBRARY_TIMER_WARNING_PATTERN = /^An update to (VirtualizedList|Animated\(\w+\)) inside a test/;
+const LIBRARY_TIMER_WARNING_PATTERN =
+  /^An update to (BottomTabView|VirtualizedList|Animated\(\w+\)) inside a test/;
 
 let errorMessages;
 
