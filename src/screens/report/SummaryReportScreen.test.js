@@ -96,12 +96,12 @@ describe('People', () => {
   it('lists published people without an evaluation by team', async () => {
     await api.publishStandards({
       positions: [buildStandardPosition()],
-      people: [buildStandardPerson({team: 'North'})],
+      people: [buildStandardPerson({team: 'North', externalId: 'E-17'})],
     });
     await openReport(api, 'People');
     await pressButton('Not evaluated · 1');
     expect(screen.getByRole('heading', {name: 'North'})).toBeOnTheScreen();
-    expect(screen.getByText('Ana Ribeiro')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Ana Ribeiro, Employee · Barista · E-17')).toBeOnTheScreen();
   });
 });
 

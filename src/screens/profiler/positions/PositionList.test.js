@@ -1,7 +1,14 @@
-import {buildPerson, buildPosition} from '@facetwise/domain/testing/builders.js';
+import {buildDraft, buildPerson, buildPosition} from '@facetwise/domain/testing/builders.js';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {buildPersonRecords} from '../../../testing/buildStaffRecords';
 import {renderApp} from '../../../testing/renderApp';
-import {enterText, pressButton, pressCheckbox, pressSheetButton} from '../../../testing/userActions';
+import {
+  enterText,
+  pressButton,
+  pressCheckbox,
+  pressSheetButton,
+  pressTab,
+} from '../../../testing/userActions';
 
 const STAFFED_POSITION = {
   positions: [buildPosition(), buildPosition({id: 'position-2', title: 'Baker'})],
@@ -85,4 +92,14 @@ it('reassigns only the checked people', async () => {
   await pressCheckbox(/Tom Walsh/);
   await pressButton('Reassign 1 person');
   expect(screen.getByRole('checkbox')).toHaveTextContent(/Tom Walsh/);
+});
+
+it('shows the first-score card until the first evaluation is completed', async () => {
+  await renderApp(buildPersonRecords([buildDraft()]));
+  expect(screen.getByText('Step 3 of 3 to your first score')).toBeOnTheScreen();
+  await pressButton('Rate');
+  await pressButton('Complete');
+  await pressButton('Back');
+  await pressTab('Profiler');
+  expect(screen.queryByText(/to your first score/)).not.toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import {Chip} from '../../../components/chips/Chip';
 import {Column} from '../../../components/layout/Column';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Caption} from '../../../components/text/Caption';
+import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
 import {COMPACT_MAX_FONT_SCALE} from '../../../constants/typography';
@@ -16,7 +17,7 @@ export function PersonResultRow({result, filters, isAdjustedShown}) {
   const {t} = useTranslation();
   const {formatScore} = useFormatters();
   const navigation = useNavigation();
-  const subtitle = joinDetails(t(`common.kind.${result.personKind}`), result.team);
+  const subtitle = joinDetails(t(`common.kind.${result.personKind}`), formatIdentification(result));
   const panelText = joinDetails(
     t('report.evaluatorCount', {count: evaluatorCount}),
     evaluatorCount > 1 && `${formatScore(result.lowestScore)}–${formatScore(result.highestScore)}`,

@@ -6,7 +6,6 @@ import {ProgressBar} from '../../../components/charts/ProgressBar';
 import {AppText} from '../../../components/text/AppText';
 import {Caption} from '../../../components/text/Caption';
 import {formatIdentification} from '../../../components/text/formatIdentification';
-import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
 import {getSeriesColor} from '../../../constants/colors';
 import {SPACING} from '../../../constants/sizes';
@@ -26,12 +25,14 @@ export function ComparedScores({evaluations, people, seriesNames}) {
               {seriesNames[index]}
             </AppText>
             <Caption maxFontSizeMultiplier={1}>
-              {joinDetails(
+              {[
                 t(`common.kind.${evaluation.personKind}`),
                 evaluation.periodLabel,
                 formatIdentification(people[index]),
                 formatAuthor(evaluation, t),
-              )}
+              ]
+                .filter(Boolean)
+                .join('\n')}
             </Caption>
           </View>
           <ScoreText variant="number" score={evaluation.score} maxFontSizeMultiplier={1} />

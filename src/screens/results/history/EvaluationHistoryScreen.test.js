@@ -2,6 +2,7 @@ import {buildDraft, buildEvaluation, buildScoredFields} from '@facetwise/domain/
 import {screen} from '@testing-library/react-native';
 import {buildPersonRecords} from '../../../testing/buildStaffRecords';
 import {listLabels} from '../../../testing/listLabels';
+import {buildConnection, buildSyncQueue} from '../../../testing/reducerTesting';
 import {readStoredRecords, renderApp} from '../../../testing/renderApp';
 import {openHistory} from '../../../testing/screenPaths';
 import {chooseHeaderMenuItem, pressButton, pressSheetButton} from '../../../testing/userActions';
@@ -58,4 +59,15 @@ it('deletes a draft after confirmation', async () => {
   await pressButton('Delete draft');
   await pressSheetButton('Delete');
   expect(screen.getByText('No evaluations yet')).toBeOnTheScreen();
+});
+
+it('refuses to delete a person who has a pending evaluation', async () => {
+  await renderApp({
+    ...buildPersonRecords([buildEvaluation()]),
+    connection: buildConnection('evaluator'),
+    syncQueue: buildSyncQueue('evaluation-1'),
+  });
+  await openHistory();
+  await chooseHeaderMenuItem('Delete');
+  expect(screen.getByText('An evaluation is still pending')).toBeOnTheScreen();
 });

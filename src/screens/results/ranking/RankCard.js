@@ -7,6 +7,7 @@ import {ProgressBar} from '../../../components/charts/ProgressBar';
 import {KindChip} from '../../../components/chips/KindChip';
 import {CheckboxIcon} from '../../../components/inputs/CheckboxIcon';
 import {ListRow} from '../../../components/lists/ListRow';
+import {Caption} from '../../../components/text/Caption';
 import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
@@ -20,15 +21,17 @@ export function RankCard({evaluation, person, averageScore, isSelectable, isSele
   const subtitle = joinDetails(
     formatShortDate(evaluation.date),
     evaluation.periodLabel,
-    formatIdentification(person),
+
     formatAuthor(evaluation, t),
   );
+  const identification = formatIdentification(person);
   const label = joinDetails(
     t('results.ranking.rank', {rank}),
     person.name,
     t(`common.kind.${personKind}`),
     formatScore(score),
     subtitle,
+    identification,
   );
   const selectionProps = isSelectable ? {role: 'checkbox', 'aria-checked': isSelected, isSelected} : {};
 
@@ -48,7 +51,9 @@ export function RankCard({evaluation, person, averageScore, isSelectable, isSele
         subtitle={subtitle}
         chip={<KindChip kind={personKind} />}
         trailing={<ScoreText score={score} />}
-      />
+      >
+        {identification ? <Caption numberOfLines={1}>{identification}</Caption> : null}
+      </ListRow>
       <ProgressBar
         percentage={score}
         color={personKind === 'candidate' ? 'purple' : 'primaryText'}
