@@ -18,11 +18,4 @@ async function receiveSharedFile(button) {
   return {name: download.suggestedFilename(), text: await fs.readFile(await download.path(), 'utf8')};
 }
 
-/** Presses `button`, and returns the page that shows the HTML of the shared PDF. */
-async function receiveSharedPdf(button) {
-  const [pdfPage] = await Promise.all([button.page().waitForEvent('popup'), button.click()]);
-  await pdfPage.waitForLoadState();
-  return pdfPage;
-}
-
-module.exports = {pickFile, receiveSharedFile, receiveSharedPdf, setAirplaneMode};
+module.exports = {pickFile, receiveSharedFile, setAirplaneMode};
