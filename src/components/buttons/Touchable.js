@@ -1,18 +1,20 @@
-import {NavigationContext} from '@react-navigation/native';
-import {useContext} from 'react';
+import {useRef} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
-import {CloseSheetContext} from '../sheets/BottomSheet';
 
 /** Base of every pressable control: it has a role, the accessibility `label` and press feedback. */
 export function Touchable({label, role = 'button', style, onPress, ...pressableProps}) {
-  const navigation = useContext(NavigationContext);
-  const isInSheet = useContext(CloseSheetContext) !== null;
+  const isPressHandled = useRef(false);
 
-  // The second tap of a double tap can arrive after the first has navigated, and would save or go back again.
+  // A busy JavaScript thread receives both taps of a double tap in one task, before React can render the first.
   function handlePress(event) {
-    if (isInSheet || !navigation || navigation.isFocused()) {
-      onPress(event);
+    if (isPressHandled.current) {
+      return;
     }
+    isPressHandled.current = true;
+    Promise.resolve().then(() => {
+      isPressHandled.current = false;
+    });
+    onPress(event);
   }
 
   return (

@@ -28,3 +28,11 @@ it('shares the summary as a PDF', async () => {
   await pressButton('Share PDF');
   expect(sharing.sharedPdfs[0].html).toMatch(/Barista.*45\.0/s);
 });
+
+it('ignores Share PDF while the previous PDF is being made', async () => {
+  const {sharing} = await openLocalSummary();
+  sharing.sharePdf.mockReturnValue(new Promise(() => {}));
+  await pressButton('Share PDF');
+  await pressButton('Share PDF');
+  expect(sharing.sharePdf).toHaveBeenCalledTimes(1);
+});

@@ -55,7 +55,9 @@ it('adds a namesake as a second person after confirmation', async () => {
 it('adds one person on a double tap', async () => {
   await openNewPersonForm();
   await enterText('Name', 'Tom Walsh');
-  await pressButtonTwice('Save');
+  await pressButtonTwice('Save, add another');
+  expect(screen.queryByText('Is this a different person?')).not.toBeOnTheScreen();
+  await pressButton('Back');
   expect(listLabels(/^Tom Walsh/)).toHaveLength(1);
 });
 
