@@ -72,14 +72,15 @@ export function leaveWorkspace() {
 
 export function deleteWorkspace() {
   return async (dispatch, getState, {waitForStorage}) => {
-    const {id} = selectWorkspace(getState());
+    const {id, isDeletionRequested: wasRequestedEarlier} = selectWorkspace(getState());
     // Stored first: after a lost response, the phone must still keep the only remaining copy of the people.
     dispatch(updateWorkspace({id, isDeletionRequested: true}));
     await waitForStorage();
     try {
       await dispatch(sendWorkspaceRequest({method: 'DELETE'})).catch(ignoreMissingWorkspace);
     } catch (error) {
-      dispatch(updateWorkspace({id, isDeletionRequested: error.isRetryable}));
+      // A refusal proves only that this request deleted nothing.
+      dispatch(updateWorkspace({id, isDeletionRequested: wasRequestedEarlier || error.isRetryable}));
       throw error;
     }
     dispatch(markWorkspaceMissing({id}));

@@ -1,4 +1,5 @@
 import {buildEvaluation, buildPerson, buildPosition} from '@facetwise/domain/testing/builders.js';
+import {TEST_LOGINS} from '../../../dev/api/testLogins';
 import {dropRequest, dropResponse} from '../../testing/workspace/createTestNetwork';
 import {setUpTestApi} from '../../testing/workspace/setUpTestApi';
 import {startPhone} from '../../testing/workspace/startPhone';
@@ -80,6 +81,18 @@ test('a compiler keeps every person when the response to the deletion is lost', 
   await expect(phone.dispatch(deleteWorkspace())).rejects.toMatchObject({code: 'timeout'});
 
   await phone.restartApp();
+
+  expect(phone.getState().people['person-2']).toEqual(UNEVALUATED_PERSON);
+});
+
+test('a compiler keeps every person when the retry of a lost deletion gets a 401', async () => {
+  const phone = await startPhoneWithPendingEvaluation('compiler');
+  phone.network.addFault(/^DELETE/, dropResponse);
+  await expect(phone.dispatch(deleteWorkspace())).rejects.toMatchObject({code: 'timeout'});
+  await api.expireSession('compiler');
+  await expect(phone.dispatch(deleteWorkspace())).rejects.toMatchObject({code: 'invalid_token'});
+
+  await phone.signIn(TEST_LOGINS.compiler);
 
   expect(phone.getState().people['person-2']).toEqual(UNEVALUATED_PERSON);
 });
