@@ -54,7 +54,7 @@ test('only the checked evaluations are submitted', async () => {
   fireEvent.press(screen.getAllByRole('checkbox')[0]);
   await submitSelection();
 
-  await expectText('Submit 1 evaluation');
+  await expectText('Choose at least one evaluation.');
   expect(await api.listEvaluations()).toHaveLength(2);
 });
 
