@@ -1,5 +1,7 @@
 // NUL and unpaired surrogates, which PostgreSQL cannot store. With the `u` flag a surrogate pair does not match.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// Printable Latin-1 text with single spaces is already sanitized, NFC and collapsed.
+const NEEDS_NORMALIZATION_PATTERN = /[^ -~\u00a1-\u00ff]| {2}/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 const nameCollator = new Intl.Collator(undefined, {numeric: true, sensitivity: 'base'});
@@ -11,7 +13,9 @@ export function sanitizeText(text) {
 
 /** Returns `name` in its stored form: sanitized, NFC, trimmed, with whitespace collapsed. */
 export function normalizeName(name) {
-  return sanitizeText(name).normalize('NFC').trim().replace(/\s+/g, ' ');
+  return NEEDS_NORMALIZATION_PATTERN.test(name)
+    ? sanitizeText(name).normalize('NFC').trim().replace(/\s+/g, ' ')
+    : name.trim();
 }
 
 /** Returns the key on which names are compared for equality. */

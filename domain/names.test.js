@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
-import {compareNames, createUniqueName, filterByQuery, getNameKey, sanitizeText} from './names.js';
+import {
+  compareNames,
+  createUniqueName,
+  filterByQuery,
+  getNameKey,
+  normalizeName,
+  sanitizeText,
+} from './names.js';
 
 describe('getNameKey', () => {
   it('ignores case and extra whitespace', () => {
@@ -51,5 +58,14 @@ describe('createUniqueName', () => {
 
   it('truncates the name to maxLength without splitting a surrogate pair', () => {
     assert.equal(createUniqueName({...options, name: 'Chef😀', maxLength: 13}), 'Chef (local)');
+  });
+});
+
+describe('normalizeName on Latin-1 text', () => {
+  it('gives the same result as for text that needs full normalization', () => {
+    for (let codePoint = 0; codePoint <= 0xff; codePoint += 1) {
+      const name = `a${String.fromCodePoint(codePoint)}b`;
+      assert.equal(normalizeName(name), normalizeName(`${name}\t`));
+    }
   });
 });
