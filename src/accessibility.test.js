@@ -1,21 +1,23 @@
+import {splitIntoChunks} from '@facetwise/domain/collections.js';
 import {parseJsonFile} from '@facetwise/domain/files/parseJsonFile.js';
 import {readRosterTables} from '@facetwise/domain/roster/rosterTables.js';
 import {buildPosition} from '@facetwise/domain/testing/builders.js';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {readFileSync} from 'node:fs';
 import {ROUTES} from './navigation/routeNames';
 import {STACK_SCREENS} from './navigation/stackScreens';
 import {TabNavigator} from './navigation/TabNavigator';
 import {buildStaffRecords} from './testing/buildStaffRecords';
 import {findUnlabeledControls} from './testing/findUnlabeledControls';
-import {launchApp} from './testing/renderApp';
+import {launchApp, renderApp} from './testing/renderApp';
 import {submitScore} from './testing/reportSteps';
-import {pressTab} from './testing/userActions';
+import {pressButton} from './testing/userActions';
 import {createPhonePlatform} from './testing/workspace/createPhonePlatform';
 import {setUpTestApi} from './testing/workspace/setUpTestApi';
 
 const api = setUpTestApi();
 
+const ROUTES_PER_LAUNCH = 11;
 const STAFF = buildStaffRecords([
   {name: 'Ana', team: 'North', values: [90, 20]},
   {name: 'Ben', kind: 'candidate', values: [60, 100]},
@@ -41,36 +43,63 @@ async function buildParamsByRouteName() {
   };
 }
 
-async function listViolations(routeName) {
+async function findUnlabeledControlsOnceLoaded() {
   await screen.findByRole('button', {name: 'Help'});
   await waitFor(() => expect(screen.queryAllByText('Loading…').length).toBe(0));
-  return findUnlabeledControls().map(control => ({routeName, ...control}));
+  return findUnlabeledControls();
 }
 
-it('gives every control of onboarding a role and a label', async () => {
-  await launchApp();
-  expect(await listViolations(ROUTES.ONBOARDING)).toEqual([]);
-});
+/** Checks the current screen, and then the content of each tab that it shows. */
+async function listViolations(routeName) {
+  const controls = await findUnlabeledControlsOnceLoaded();
+  for (const tab of screen.queryAllByRole('tab', {selected: false})) {
+    await act(async () => fireEvent.press(tab));
+    controls.push(...(await findUnlabeledControlsOnceLoaded()));
+  }
+  return controls.map(control => ({routeName, ...control}));
+}
 
-it('gives every control of every tab and stack route a role and a label', async () => {
-  const paramsByRouteName = await buildParamsByRouteName();
+async function launchPhoneWithRecords() {
   await submitScore(api, {personName: 'Ana', score: 90});
   const positions = [...STAFF.positions, buildPosition({id: 'position-2', title: 'Baker'})];
-  const {platform, network} = await createPhonePlatform(api, {...STAFF, positions, role: 'compiler'});
+  const {platform} = await createPhonePlatform(api, {...STAFF, positions, role: 'compiler'});
   await launchApp(platform);
-  const {navigation} = screen.UNSAFE_getByType(TabNavigator).props;
-  const violations = [];
+}
 
-  for (const routeName of [ROUTES.PROFILER, ROUTES.EVALUATOR, ROUTES.SHARE]) {
-    await pressTab(routeName);
-    violations.push(...(await listViolations(routeName)));
-  }
-  for (const routeName of Object.keys(STACK_SCREENS)) {
-    await act(async () => navigation.navigate(routeName, paramsByRouteName[routeName]));
-    await act(network.waitUntilIdle);
-    violations.push(...(await listViolations(routeName)));
-    await act(async () => navigation.popToTop());
-  }
+describe('every control has a role and a label', () => {
+  it('in onboarding', async () => {
+    await launchApp();
+    expect(await listViolations(ROUTES.ONBOARDING)).toEqual([]);
+  });
 
-  expect(violations).toEqual([]);
+  it('in the tabs', async () => {
+    await launchPhoneWithRecords();
+    expect(await listViolations(ROUTES.TABS)).toEqual([]);
+  });
+
+  it.each([
+    ['a sheet', 'Help'],
+    ['a dropdown', 'Kind: Employee'],
+  ])('in %s', async (_description, buttonName) => {
+    await renderApp({positions: [buildPosition()]});
+    await pressButton('Add');
+    await pressButton(buttonName);
+    await screen.findByTestId('modal');
+    expect(findUnlabeledControls()).toEqual([]);
+  });
+
+  const routeNameChunks = splitIntoChunks(Object.keys(STACK_SCREENS), ROUTES_PER_LAUNCH);
+
+  it.each(routeNameChunks.map(routeNames => [routeNames]))('in the routes %j', async routeNames => {
+    const paramsByRouteName = await buildParamsByRouteName();
+    await launchPhoneWithRecords();
+    const {navigation} = screen.UNSAFE_getByType(TabNavigator).props;
+    const violations = [];
+    for (const routeName of routeNames) {
+      await act(async () => navigation.navigate(routeName, paramsByRouteName[routeName]));
+      violations.push(...(await listViolations(routeName)));
+      await act(async () => navigation.popToTop());
+    }
+    expect(violations).toEqual([]);
+  });
 });
