@@ -62,6 +62,15 @@ it('shows the pulled weights in a compiler’s unedited profile', async () => {
   expect(screen.getAllByText('50%')).toHaveLength(2);
 });
 
+it('shows the pulled values in a compiler’s unedited person form', async () => {
+  const pullStandards = await launchPhone({role: 'compiler'});
+  await pullStandards(STANDARDS);
+  await openHistory();
+  await pressButton('Edit person');
+  await pullStandards({people: [buildStandardPerson({team: 'North'})]});
+  expect(screen.getByLabelText('Team')).toHaveDisplayValue('North');
+});
+
 it('closes the screens of a withdrawn person', async () => {
   const pullStandards = await launchPhone();
   await pullStandards(STANDARDS);

@@ -2,7 +2,7 @@ import {MAX_EXTERNAL_ID_LENGTH, MAX_PERSON_NAME_LENGTH, MAX_TEAM_LENGTH} from '@
 import {getNameKey, normalizeName} from '@facetwise/domain/names.js';
 import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, useFormik} from 'formik';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import {object, string} from 'yup';
@@ -59,18 +59,31 @@ export function PersonForm({person, initialKind, positions}) {
     validationSchema: createFormSchema(t, positions),
     onSubmit: handleSubmit,
   });
-  const releaseGuard = useUnsavedChangesGuard(form.dirty);
+  const {dirty, resetForm} = form;
+  const releaseGuard = useUnsavedChangesGuard(dirty);
+
+  // An unedited form follows a pull. Otherwise Save would restore the values that the pull replaced.
+  useEffect(() => {
+    if (person && !dirty) {
+      resetForm({values: getFormValues(person)});
+    }
+  }, [dirty, person, resetForm]);
+
+  /** Returns whether the store holds `values` afterwards. */
+  function storeValues(values) {
+    if (!person) {
+      return dispatchChange(addPerson(values), t('evaluator.personForm.added'));
+    }
+    const action = updatePerson({id: person.id, ...values});
+    return !hasChanges(person, values) || dispatchChange(action, t('evaluator.personForm.saved'));
+  }
 
   function savePerson(values) {
-    const isSaved = person
-      ? !hasChanges(person, values) ||
-        dispatchChange(updatePerson({id: person.id, ...values}), t('evaluator.personForm.saved'))
-      : dispatchChange(addPerson(values), t('evaluator.personForm.added'));
-    if (!isSaved) {
+    if (!storeValues(values)) {
       return;
     }
     if (isAddingAnother.current) {
-      form.resetForm({values: {...values, name: '', externalId: ''}});
+      resetForm({values: {...values, name: '', externalId: ''}});
     } else {
       releaseGuard();
       navigation.goBack();
