@@ -4,14 +4,14 @@ import {createRetryScheduler} from '../services/createRetryScheduler';
 import {createStateWriter} from '../services/storage/createStateWriter';
 import {createPersistenceMiddleware} from './middleware/createPersistenceMiddleware';
 import {createSyncMiddleware} from './middleware/createSyncMiddleware';
-import {reportApi} from './reportApi';
+import {workspaceApi} from './workspaceApi';
 import {reduceRootState} from './rootReducer';
 import {setWriteStatus} from './slices/storageStatusSlice';
 
-function reduceStateWithReports(state, action) {
+function reduceStateWithQueries(state, action) {
   const nextState = reduceRootState(state, action);
-  const reports = reportApi.reducer(nextState.reports, action);
-  return reports === nextState.reports ? nextState : {...nextState, reports};
+  const queryCache = workspaceApi.reducer(nextState.queryCache, action);
+  return queryCache === nextState.queryCache ? nextState : {...nextState, queryCache};
 }
 
 /** Returns a store that starts from `preloadedState` and writes its changes to `platform.storage`. */
@@ -27,7 +27,7 @@ export function createStore({platform, preloadedState, unreadableKeys = new Set(
   const syncScheduler = createRetryScheduler();
 
   const store = configureStore({
-    reducer: reduceStateWithReports,
+    reducer: reduceStateWithQueries,
     preloadedState,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -38,7 +38,7 @@ export function createStore({platform, preloadedState, unreadableKeys = new Set(
       })
         // In this order, an entry's write is scheduled before the queue waits for it.
         .concat(createSyncMiddleware(syncScheduler), createPersistenceMiddleware(stateWriter))
-        .concat(reportApi.middleware),
+        .concat(workspaceApi.middleware),
   });
   return store;
 }

@@ -1,4 +1,4 @@
-import {refreshReports} from '../reportApi';
+import {refetchQueries} from '../workspaceApi';
 import {enqueuePull} from '../slices/syncQueueSlice';
 import {sendWorkspaceRequest} from './apiRequests';
 
@@ -7,14 +7,14 @@ export function voidEvaluation({evaluationId, reason}) {
     await dispatch(
       sendWorkspaceRequest({method: 'POST', path: `/evaluations/${evaluationId}/void`, body: {reason}}),
     );
-    dispatch(refreshReports());
+    dispatch(refetchQueries());
   };
 }
 
 export function erasePerson(personId) {
   return async dispatch => {
     await dispatch(sendWorkspaceRequest({method: 'DELETE', path: `/people/${personId}`}));
-    dispatch(refreshReports());
+    dispatch(refetchQueries());
     // The pull delivers the person's tombstone to this phone too.
     dispatch(enqueuePull());
   };

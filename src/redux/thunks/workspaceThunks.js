@@ -96,13 +96,6 @@ export function replaceJoinCode() {
   };
 }
 
-export function fetchMembers() {
-  return async dispatch => {
-    const {members} = await dispatch(sendWorkspaceRequest({path: '/members', responseKey: 'members'}));
-    return members;
-  };
-}
-
 export function changeMemberRole({userId, role}) {
   return async (dispatch, getState) => {
     const {account, workspace} = getState().connection;

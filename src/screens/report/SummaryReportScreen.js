@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {Banner} from '../../components/feedback/Banner';
 import {TopTabs} from '../../components/headers/TopTabs';
 import {Screen} from '../../components/layout/Screen';
-import {useGetSummaryQuery} from '../../redux/reportApi';
+import {useGetSummaryQuery} from '../../redux/workspaceApi';
 import {selectWorkspace} from '../../redux/selectors/connectionSelectors';
 import {TaskProgress} from '../share/tasks/TaskProgress';
 import {WorkspaceGuard} from '../workspace/WorkspaceGuard';

@@ -2,7 +2,7 @@ import {RefreshControl} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {useState} from 'react';
 import {useTheme} from '../../hooks/useTheme';
-import {refreshReports, reportApi} from '../../redux/reportApi';
+import {refetchQueries, workspaceApi} from '../../redux/workspaceApi';
 
 /** Returns the pull-to-refresh control of a report's list. */
 export function useRefreshControl() {
@@ -12,8 +12,8 @@ export function useRefreshControl() {
 
   async function handleRefresh() {
     setIsRefreshing(true);
-    dispatch(refreshReports());
-    await Promise.all(dispatch(reportApi.util.getRunningQueriesThunk()));
+    dispatch(refetchQueries());
+    await Promise.all(dispatch(workspaceApi.util.getRunningQueriesThunk()));
     setIsRefreshing(false);
   }
 

@@ -2,8 +2,8 @@ import {MIN_SHARED_PERSON_COUNT} from '@facetwise/domain/calibration.js';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../../components/feedback/Notice';
 import {ScreenList} from '../../../components/lists/ScreenList';
-import {useGetEvaluatorsQuery} from '../../../redux/reportApi';
-import {getQueryData, QueryStatus} from '../QueryStatus';
+import {useGetEvaluatorsQuery} from '../../../redux/workspaceApi';
+import {getQueryData, QueryStatus} from '../../../components/workspace/QueryStatus';
 import {useRefreshControl} from '../useRefreshControl';
 import {EvaluatorCard} from './EvaluatorCard';
 

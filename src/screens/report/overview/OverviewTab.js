@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
-import {useGetSummaryQuery} from '../../../redux/reportApi';
-import {getQueryData, QueryStatus} from '../QueryStatus';
+import {useGetSummaryQuery} from '../../../redux/workspaceApi';
+import {getQueryData, QueryStatus} from '../../../components/workspace/QueryStatus';
 import {useRefreshControl} from '../useRefreshControl';
 import {SummaryOverview} from './SummaryOverview';
 

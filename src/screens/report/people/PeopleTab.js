@@ -13,7 +13,7 @@ import {Column} from '../../../components/layout/Column';
 import {Row} from '../../../components/layout/Row';
 import {SectionCardList} from '../../../components/lists/SectionCardList';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
-import {QueryStatus} from '../QueryStatus';
+import {QueryStatus} from '../../../components/workspace/QueryStatus';
 import {useRefreshControl} from '../useRefreshControl';
 import {PersonResultRow} from './PersonResultRow';
 import {UnevaluatedPersonRow} from './UnevaluatedPersonRow';

@@ -5,8 +5,8 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {
   useGetPersonResultsInfiniteQuery,
   useGetUnevaluatedPeopleInfiniteQuery,
-} from '../../../redux/reportApi';
-import {getQueryData} from '../QueryStatus';
+} from '../../../redux/workspaceApi';
+import {getQueryData} from '../../../components/workspace/QueryStatus';
 
 function getPages(query) {
   return getQueryData(query)?.pages ?? [];

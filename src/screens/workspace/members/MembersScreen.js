@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {RowMenuButton} from '../../../components/buttons/RowMenuButton';
 import {Avatar} from '../../../components/cards/Avatar';
-import {LoadingState} from '../../../components/feedback/LoadingState';
 import {showToast} from '../../../components/feedback/showToast';
 import {SectionHeader} from '../../../components/headers/SectionHeader';
 import {Column} from '../../../components/layout/Column';
@@ -12,11 +11,10 @@ import {Screen} from '../../../components/layout/Screen';
 import {CardList} from '../../../components/lists/CardList';
 import {ListRow} from '../../../components/lists/ListRow';
 import {RequestBanner} from '../../../components/workspace/RequestBanner';
-import {RequestErrorState} from '../../../components/workspace/RequestErrorState';
-import {useRemoteData} from '../../../hooks/useRemoteData';
+import {getQueryData, QueryStatus} from '../../../components/workspace/QueryStatus';
 import {useRequest} from '../../../hooks/useRequest';
 import {selectAccount, selectWorkspace} from '../../../redux/selectors/connectionSelectors';
-import {fetchMembers} from '../../../redux/thunks/workspaceThunks';
+import {useGetMembersQuery} from '../../../redux/workspaceApi';
 import {InviteCard} from '../membership/InviteCard';
 import {RoleChip} from '../RoleChip';
 import {WorkspaceGuard} from '../WorkspaceGuard';
@@ -39,12 +37,13 @@ function MemberList() {
   const {t} = useTranslation();
   const account = useSelector(selectAccount);
   const workspace = useSelector(selectWorkspace);
-  const {data: members, errorCode, reloadData} = useRemoteData(fetchMembers);
+  const query = useGetMembersQuery();
+  const members = getQueryData(query)?.members;
   const request = useRequest();
   const openMemberMenu = useMemberMenu((thunk, successMessage) =>
     request.runRequest(thunk, () => {
       showToast(successMessage);
-      reloadData();
+      query.refetch();
     }),
   );
 
@@ -68,8 +67,7 @@ function MemberList() {
       subtitle={workspace.name}
       headerContent={<RequestBanner request={request} />}
     >
-      {errorCode && <RequestErrorState errorCode={errorCode} onRetry={reloadData} />}
-      {!errorCode && !members && <LoadingState />}
+      {!members && <QueryStatus query={query} />}
       {members && (
         <CardList
           data={createMemberItems(members, account)}

@@ -1,20 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState} from '../../../components/feedback/EmptyState';
-import {LoadingState} from '../../../components/feedback/LoadingState';
 import {SectionHeader} from '../../../components/headers/SectionHeader';
 import {Column} from '../../../components/layout/Column';
 import {Screen} from '../../../components/layout/Screen';
 import {CardList} from '../../../components/lists/CardList';
 import {RowGroup} from '../../../components/lists/RowGroup';
 import {ConfirmationSheet} from '../../../components/sheets/ConfirmationSheet';
-import {RequestErrorState} from '../../../components/workspace/RequestErrorState';
+import {getQueryData, QueryStatus} from '../../../components/workspace/QueryStatus';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
-import {useRemoteData} from '../../../hooks/useRemoteData';
 import {useRequest} from '../../../hooks/useRequest';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectWorkspace} from '../../../redux/selectors/connectionSelectors';
-import {refreshAccount} from '../../../redux/thunks/accountThunks';
+import {useGetWorkspacesQuery} from '../../../redux/workspaceApi';
 import {switchWorkspace} from '../../../redux/thunks/workspaceThunks';
 import {ActionRow} from '../ActionRow';
 import {useDisconnectWarning} from '../useDisconnectWarning';
@@ -26,7 +24,8 @@ export function WorkspaceChooserScreen({navigation}) {
   const openSheet = useOpenSheet();
   const openAboveTabs = useOpenAboveTabs();
   const {runRequest} = useRequest();
-  const {data: workspaces, errorCode, reloadData} = useRemoteData(refreshAccount);
+  const query = useGetWorkspacesQuery();
+  const workspaces = getQueryData(query);
   const currentWorkspace = useSelector(selectWorkspace);
   const disconnectWarning = useDisconnectWarning();
 
@@ -61,9 +60,6 @@ export function WorkspaceChooserScreen({navigation}) {
   }
 
   function renderPlaceholder() {
-    if (errorCode) {
-      return <RequestErrorState errorCode={errorCode} onRetry={reloadData} />;
-    }
     return workspaces ? (
       <EmptyState
         illustration="workspace"
@@ -71,7 +67,7 @@ export function WorkspaceChooserScreen({navigation}) {
         message={t('account.chooser.emptyMessage')}
       />
     ) : (
-      <LoadingState />
+      <QueryStatus query={query} />
     );
   }
 

@@ -5,7 +5,6 @@ import {Screen} from '../../../components/layout/Screen';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import {RowGroup} from '../../../components/lists/RowGroup';
 import {RequestBanner} from '../../../components/workspace/RequestBanner';
-import {useRemoteData} from '../../../hooks/useRemoteData';
 import {useRequest} from '../../../hooks/useRequest';
 import {ROUTES} from '../../../navigation/routeNames';
 import {
@@ -13,7 +12,7 @@ import {
   selectIsSignedIn,
   selectWorkspace,
 } from '../../../redux/selectors/connectionSelectors';
-import {refreshAccount} from '../../../redux/thunks/accountThunks';
+import {useGetWorkspacesQuery} from '../../../redux/workspaceApi';
 import {ActionRow} from '../ActionRow';
 import {SignedOutNotice} from '../SignedOutNotice';
 import {WorkspaceGuard} from '../WorkspaceGuard';
@@ -29,7 +28,7 @@ function WorkspaceDetails() {
   const request = useRequest();
   const actions = useWorkspaceActions(workspace, request.runRequest);
   // Another compiler may have replaced the code. Offline, the stored one is shown.
-  useRemoteData(refreshAccount);
+  useGetWorkspacesQuery();
 
   function getRowTexts(textKey) {
     return {title: t(`account.${textKey}.title`), subtitle: t(`account.${textKey}.detail`)};

@@ -2,10 +2,10 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {LoadingState} from '../../components/feedback/LoadingState';
 import {RequestErrorState} from '../../components/workspace/RequestErrorState';
-import {refreshReports} from '../../redux/reportApi';
+import {refetchQueries} from '../../redux/workspaceApi';
 import {selectIsSignedIn} from '../../redux/selectors/connectionSelectors';
 
-/** Shown in place of the data of a reportApi `query` that is loading or has failed. */
+/** Shown in place of the data of a workspaceApi `query` that is loading or has failed. */
 export function QueryStatus({query}) {
   const dispatch = useDispatch();
   const hasSignedInAgain =
@@ -13,12 +13,12 @@ export function QueryStatus({query}) {
 
   useEffect(() => {
     if (hasSignedInAgain) {
-      dispatch(refreshReports());
+      dispatch(refetchQueries());
     }
   }, [dispatch, hasSignedInAgain]);
 
   if (query.isError && !query.isFetching) {
-    return <RequestErrorState errorCode={query.error.code} onRetry={() => dispatch(refreshReports())} />;
+    return <RequestErrorState errorCode={query.error.code} onRetry={() => dispatch(refetchQueries())} />;
   }
   return <LoadingState />;
 }
