@@ -30,6 +30,7 @@ export function createDraft(fields) {
     ratings: [],
     comment: '',
     evaluatorName: null,
+    updatedAt: fields.createdAt,
     ...fields,
   };
 }

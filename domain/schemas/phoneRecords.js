@@ -69,6 +69,8 @@ export const evaluationSchema = createObjectSchema({
   periodLabel: fields.periodLabelSchema,
   date: fields.calendarDateSchema,
   createdAt: fields.timestampSchema,
+  // When the user last saved, completed or corrected it. A backup made earlier lacks that change.
+  updatedAt: fields.timestampSchema,
   // Null for the user's own evaluation. An imported one has the colleague's name, which may be empty.
   evaluatorName: allowNull(createTextSchema(MAX_DISPLAY_NAME_LENGTH)),
 });

@@ -24,7 +24,7 @@ export const selectImportTarget = createSelector(
   }),
 );
 
-/** The number of the user's own evaluations that are neither in a workspace nor older than the last backup. */
+/** The number of the user's own evaluations that are not submitted, and changed since the last backup. */
 export const selectPhoneOnlyEvaluationCount = createSelector(
   [selectEvaluations, state => state.settings.lastBackupAt],
   (evaluations, lastBackupAt) =>
@@ -32,6 +32,6 @@ export const selectPhoneOnlyEvaluationCount = createSelector(
       evaluation =>
         evaluation.status !== 'submitted' &&
         !isImported(evaluation) &&
-        (lastBackupAt === null || evaluation.createdAt > lastBackupAt),
+        (lastBackupAt === null || evaluation.updatedAt > lastBackupAt),
     ).length,
 );

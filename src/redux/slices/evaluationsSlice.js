@@ -11,12 +11,13 @@ import {prepareRecordChange} from './recordChanges';
 
 const findEvaluationError = createValidator(evaluationSchema);
 
-function normalizeEditableFields({ratings, comment, periodLabel, date}) {
+function normalizeEditableFields({ratings, comment, periodLabel, date, timestamp}) {
   return {
     ratings: ratings.map(({facetId, value, note}) => ({facetId, value, note: sanitizeText(note).trim()})),
     comment: sanitizeText(comment).trim(),
     periodLabel: normalizeName(periodLabel),
     date,
+    updatedAt: timestamp,
   };
 }
 
@@ -82,25 +83,31 @@ export const evaluationsSlice = createSlice({
       },
     },
     /** Freezes the position's current profile as the profileSnapshot. */
-    completeEvaluation(state, {payload: {id}}) {
-      const draft = findEditableEvaluation(state, id, 'draft');
-      if (!draft) {
-        return;
-      }
-      const facetsById = selectFacetsById(original(state));
-      const profileSnapshot = state.positions[draft.positionId].profile.map(({facetId, weight}) => ({
-        facetId,
-        facetName: facetsById[facetId].name,
-        weight,
-      }));
-      storeCompleteEvaluation(state, draft, profileSnapshot);
+    completeEvaluation: {
+      prepare: prepareRecordChange,
+      reducer(state, {payload: {id, timestamp}}) {
+        const draft = findEditableEvaluation(state, id, 'draft');
+        if (!draft) {
+          return;
+        }
+        const facetsById = selectFacetsById(original(state));
+        const profileSnapshot = state.positions[draft.positionId].profile.map(({facetId, weight}) => ({
+          facetId,
+          facetName: facetsById[facetId].name,
+          weight,
+        }));
+        storeCompleteEvaluation(state, {...draft, updatedAt: timestamp}, profileSnapshot);
+      },
     },
-    correctEvaluation(state, {payload}) {
-      const evaluation = findEditableEvaluation(state, payload.id, 'complete');
-      const correctedEvaluation = {...evaluation, ...normalizeEditableFields(payload)};
-      if (evaluation && !findEvaluationError(correctedEvaluation)) {
-        storeCompleteEvaluation(state, correctedEvaluation, evaluation.profileSnapshot);
-      }
+    correctEvaluation: {
+      prepare: prepareRecordChange,
+      reducer(state, {payload}) {
+        const evaluation = findEditableEvaluation(state, payload.id, 'complete');
+        const correctedEvaluation = {...evaluation, ...normalizeEditableFields(payload)};
+        if (evaluation && !findEvaluationError(correctedEvaluation)) {
+          storeCompleteEvaluation(state, correctedEvaluation, evaluation.profileSnapshot);
+        }
+      },
     },
     deleteEvaluation(state, {payload: {id}}) {
       if (id in state.evaluations && canDeleteEvaluation(state.evaluations[id], state.syncQueue)) {

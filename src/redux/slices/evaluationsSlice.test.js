@@ -52,7 +52,9 @@ describe('saveDraft', () => {
   test('changes only the editable fields of a stored draft', () => {
     const action = saveDraft(buildFields({personId: 'person-2', status: 'complete', score: 100}));
     const {evaluations} = applyActions(buildDraftState([]), action);
-    expect(evaluations[id]).toEqual(buildDraft({ratings: buildRatings(60, 100)}));
+    expect(evaluations[id]).toEqual(
+      buildDraft({ratings: buildRatings(60, 100), updatedAt: action.payload.timestamp}),
+    );
   });
 
   test('removes the characters that the API refuses', () => {

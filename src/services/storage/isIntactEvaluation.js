@@ -19,6 +19,7 @@ function hasScoredFields(value) {
     typeof value.periodLabel === 'string' &&
     DATE_PREFIX_PATTERN.test(value.date) &&
     DATE_PREFIX_PATTERN.test(value.createdAt) &&
+    DATE_PREFIX_PATTERN.test(value.updatedAt) &&
     Array.isArray(value.profileSnapshot) &&
     Array.isArray(value.ratings)
   );
