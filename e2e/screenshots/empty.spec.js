@@ -1,0 +1,43 @@
+const {describeVariants, test} = require('./support/fixtures');
+
+async function launchNewInstall(launchApp) {
+  const phone = await launchApp({hasSampleData: false});
+  await phone.pressButtons('settings.onboarding.skip');
+  return phone;
+}
+
+describeVariants(() => {
+  test('steps to the first score', async ({launchApp}) => {
+    const phone = await launchNewInstall(launchApp);
+    await phone.captureState('positions', 'profiler.firstScore.profile.title');
+    await phone.openTab('common.tabs.Evaluator');
+    await phone.captureState('people-without-profile');
+    await phone.pressButtons('profiler.positions.profileOne');
+    await phone.captureState('position-chooser');
+    await phone.page.getByRole('radio').first().click();
+    await phone.captureState('profile', 'profiler.profile.emptyHint');
+    await phone.pressButtons('profiler.profile.useSuggested', 'common.save');
+    await phone.captureState('people-with-toast', 'profiler.profile.saved');
+
+    await phone.pressButtons('evaluator.people.add');
+    await phone.fillField('common.name', 'Ana Ribeiro');
+    await phone.pressButtons('common.save');
+    await phone.waitForToastEnd('evaluator.personForm.added');
+    await phone.pressButtons('results.ranking.of');
+    await phone.captureState('ranking', 'results.ranking.emptyTitle');
+    await phone.pressButtons('common.back', /^Ana Ribeiro/);
+    await phone.captureState('history', 'results.history.emptyTitle');
+  });
+
+  test('sharing without records', async ({launchApp}) => {
+    const phone = await launchNewInstall(launchApp);
+    await phone.openTab('common.tabs.Share');
+    await phone.capturePages('share');
+    await phone.pressButtons('sync.share.localSummary');
+    await phone.capturePages('summary', 'report.overview.emptyTitle');
+    await phone.pressButtons('common.back', 'files.export.title');
+    await phone.captureState('export-evaluations');
+    await phone.openTab('files.export.profiles.tab');
+    await phone.captureState('export-profiles');
+  });
+});

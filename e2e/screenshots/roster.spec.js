@@ -1,0 +1,38 @@
+const path = require('node:path');
+const {pickFile} = require('../support/phoneActions');
+const {describeVariants, test} = require('./support/fixtures');
+
+const ROSTER_PATH = path.join(__dirname, '../../domain/roster/fixtures/report-with-title.csv');
+const PASTED_NAMES = 'Beatriz Lopes\nJamal Wright\nBeatriz Lopes';
+
+async function openImport(launchApp) {
+  const phone = await launchApp();
+  await phone.openTab('common.tabs.Share');
+  await phone.pressButtons('files.import.title');
+  return phone;
+}
+
+describeVariants(() => {
+  test('staff list file', async ({launchApp}) => {
+    const phone = await openImport(launchApp);
+    await pickFile(phone.getControl('button', 'files.import.chooseFile'), ROSTER_PATH);
+    await phone.capturePages('people', 'roster.tabs.columns');
+    await phone.openTab('roster.tabs.columns');
+    await phone.captureState('columns');
+    await phone.pressButtons('roster.fields.team');
+    await phone.captureState('column-chooser');
+  });
+
+  test('pasted names', async ({launchApp}) => {
+    const phone = await openImport(launchApp);
+    await phone.pressButtons('roster.paste.title');
+    await phone.captureState('paste', 'roster.paste.emptyHint');
+    await phone.fillField('roster.paste.label', PASTED_NAMES);
+    await phone.pressButtons('common.continue');
+    await phone.captureState('position-missing', 'roster.hints.choosePosition');
+    await phone.pressButtons('roster.options.defaultPosition');
+    await phone.pressControl('radio', /^Cashier/);
+    await phone.pressButtons('roster.importPeople');
+    await phone.captureState('imported', 'files.success.importTitle');
+  });
+});
