@@ -1,7 +1,10 @@
 import {translatePositions} from '@facetwise/domain/catalog/translateRecords.js';
 import {compareNames, getNameKey} from '@facetwise/domain/names.js';
 import {getLiveRecords, hasFacet, isProfiled} from '@facetwise/domain/records.js';
+import {isStandard} from '@facetwise/domain/standards/standardItems.js';
 import {createSelector} from '@reduxjs/toolkit';
+import {selectIsCompiler} from './connectionSelectors';
+import {selectPeopleById} from './personSelectors';
 import {selectLanguage} from './settingsSelectors';
 
 /** All positions, deleted ones included, with titles in the app's language. */
@@ -21,6 +24,17 @@ export const selectPositions = createSelector([selectPositionsById], positionsBy
 
 export const selectProfiledPositions = createSelector([selectPositions], positions =>
   positions.filter(isProfiled),
+);
+
+/** The unprofiled positions that have people and that the user can profile. */
+export const selectPositionsMissingProfile = createSelector(
+  [selectPositions, selectPeopleById, selectIsCompiler],
+  (positions, peopleById, isCompiler) => {
+    const assignedIds = new Set(getLiveRecords(peopleById).map(person => person.positionId));
+    return positions
+      .filter(position => assignedIds.has(position.id) && !isProfiled(position))
+      .filter(position => isCompiler || !isStandard(position));
+  },
 );
 
 export const selectPositionsUsingFacet = createSelector(

@@ -4,7 +4,7 @@ import {findUsedIds} from '@facetwise/domain/standards/findUsedIds.js';
 import {listUnpublishedChanges} from '@facetwise/domain/standards/publishing.js';
 import {countItems, isStandard, mapCollections} from '@facetwise/domain/standards/standardItems.js';
 import {createSelector} from '@reduxjs/toolkit';
-import {selectPeopleById} from './personSelectors';
+import {selectPeople, selectPeopleById} from './personSelectors';
 import {selectPositions, selectPositionsById} from './positionSelectors';
 
 /** `{positions, facets, people}` by id, with the position titles that the user sees. */
@@ -21,6 +21,12 @@ export const selectHasStandards = createSelector([selectPublishableRecords], col
 export const selectPositionsByReadiness = createSelector([selectPositions], positions => [
   ...positions.filter(isProfiled),
   ...positions.filter(position => !isProfiled(position)),
+]);
+
+/** Live people by name, with the unpublished ones first. */
+export const selectPeopleByOrigin = createSelector([selectPeople], people => [
+  ...people.filter(person => !isStandard(person)),
+  ...people.filter(isStandard),
 ]);
 
 export const selectUnpublishedChanges = createSelector([selectPublishableRecords], records =>

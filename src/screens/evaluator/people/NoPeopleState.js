@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState} from '../../../components/feedback/EmptyState';
 import {useProfileChooser} from '../../../hooks/useProfileChooser';
+import {usePullAction} from '../../../hooks/usePullAction';
 import {ROUTES} from '../../../navigation/routeNames';
+import {selectWorkspace} from '../../../redux/selectors/connectionSelectors';
 import {selectProfiledPositions} from '../../../redux/selectors/positionSelectors';
 
 export function NoPeopleState() {
@@ -11,6 +13,12 @@ export function NoPeopleState() {
   const navigation = useNavigation();
   const hasProfile = useSelector(selectProfiledPositions).length > 0;
   const choosePositionToProfile = useProfileChooser();
+  const workspace = useSelector(selectWorkspace);
+  const pullAction = usePullAction();
+  const importAction = {
+    label: t('evaluator.people.import'),
+    onPress: () => navigation.navigate(ROUTES.IMPORT),
+  };
   const nextStep = hasProfile
     ? {
         message: t('evaluator.people.emptyMessage'),
@@ -24,10 +32,7 @@ export function NoPeopleState() {
     <EmptyState
       illustration="people"
       title={t('evaluator.people.emptyTitle')}
-      secondaryAction={{
-        label: t('evaluator.people.import'),
-        onPress: () => navigation.navigate(ROUTES.IMPORT),
-      }}
+      secondaryAction={workspace?.role === 'evaluator' ? pullAction : importAction}
       {...nextStep}
     />
   );

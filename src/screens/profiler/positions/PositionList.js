@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {AddButton} from '../../../components/buttons/AddButton';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {MissingProfileNotice} from '../../../components/feedback/MissingProfileNotice';
 import {NoMatchState} from '../../../components/feedback/NoMatchState';
 import {SearchField} from '../../../components/inputs/SearchField';
 import {Column} from '../../../components/layout/Column';
@@ -49,6 +50,7 @@ export function PositionList() {
         ListHeaderComponent={
           <Column>
             <FirstScoreCard />
+            <MissingProfileNotice />
             <SearchField label={t('profiler.positions.search')} query={query} onChange={setQuery} />
           </Column>
         }

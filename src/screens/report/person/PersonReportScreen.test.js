@@ -1,7 +1,16 @@
+import {buildPerson, buildPosition} from '@facetwise/domain/testing/builders.js';
 import {screen} from '@testing-library/react-native';
 import {listLabels} from '../../../testing/listLabels';
+import {readStoredRecords} from '../../../testing/renderApp';
 import {openReport, submitScore} from '../../../testing/reportSteps';
-import {chooseHeaderMenuItem, enterText, pressButton, pressSheetButton} from '../../../testing/userActions';
+import {
+  chooseHeaderMenuItem,
+  enterText,
+  pressButton,
+  pressSheetButton,
+  pressTab,
+} from '../../../testing/userActions';
+import {openShareTab} from '../../../testing/workspace/openShareTab';
 import {setUpTestApi} from '../../../testing/workspace/setUpTestApi';
 
 const api = setUpTestApi();
@@ -26,6 +35,18 @@ it('removes a voided evaluation from the average and records who voided it', asy
   await pressSheetButton('Void');
   expect(await screen.findByLabelText('60.0 out of 100')).toBeOnTheScreen();
   expect(screen.getByText(/^Voided by Helen Park/)).toBeOnTheScreen();
+});
+
+it('hires a candidate from their panel result', async () => {
+  await submitScore(api, {personName: 'Ana', score: 90, personKind: 'candidate'});
+  const people = [buildPerson({id: 'Ana', name: 'Ana', kind: 'candidate'})];
+  const {platform} = await openShareTab(api, {role: 'compiler', positions: [buildPosition()], people});
+  await pressButton('Summary report, All periods');
+  await pressTab('People');
+  await pressButton(/Ana · 90\.0/);
+  await chooseHeaderMenuItem('Hire');
+  await pressSheetButton('Hire');
+  expect(await readStoredRecords(platform, 'people')).toMatchObject([{kind: 'employee'}]);
 });
 
 it('erases a person after stating what stays on phones', async () => {

@@ -7,16 +7,18 @@ import {DeletionSheet} from '../../../components/sheets/DeletionSheet';
 import {MenuSheet} from '../../../components/sheets/MenuSheet';
 import {TextPromptSheet} from '../../../components/sheets/TextPromptSheet';
 import {AppText} from '../../../components/text/AppText';
+import {useHireMenuItem} from '../../../hooks/useHireMenuItem';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {useRequest} from '../../../hooks/useRequest';
 import {erasePerson, voidEvaluation} from '../../../redux/thunks/reportThunks';
 
-/** The compiler's two corrections: voiding one submission, and erasing the person. */
+/** The compiler's actions: voiding one submission, and a menu that hires or erases the person. */
 export function useCorrections({personId, personName}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const request = useRequest();
+  const hireItem = useHireMenuItem(personId);
 
   function promptVoidReason({id: evaluationId}) {
     openSheet(
@@ -54,6 +56,7 @@ export function useCorrections({personId, personName}) {
 
   function openPersonMenu() {
     const items = [
+      hireItem,
       {
         icon: 'account-remove-outline',
         label: t('report.erase.action'),

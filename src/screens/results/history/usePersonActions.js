@@ -5,6 +5,7 @@ import {ConfirmationSheet} from '../../../components/sheets/ConfirmationSheet';
 import {DeletionSheet} from '../../../components/sheets/DeletionSheet';
 import {MenuSheet} from '../../../components/sheets/MenuSheet';
 import {useDispatchChange} from '../../../hooks/useDispatchChange';
+import {useHireMenuItem} from '../../../hooks/useHireMenuItem';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {ROUTES} from '../../../navigation/routeNames';
 import {
@@ -12,7 +13,7 @@ import {
   selectPersonEvaluations,
 } from '../../../redux/selectors/evaluationSelectors';
 import {selectCanEditRecord} from '../../../redux/selectors/permissionSelectors';
-import {deletePerson, hirePerson} from '../../../redux/slices/peopleSlice';
+import {deletePerson} from '../../../redux/slices/peopleSlice';
 
 /** Returns the header actions for `person`: edit, and a menu with Hire and Delete. */
 export function usePersonActions(person) {
@@ -22,26 +23,10 @@ export function usePersonActions(person) {
   const store = useStore();
   const openSheet = useOpenSheet();
   const canEdit = useSelector(state => selectCanEditRecord(state, person));
-
-  function handleHire() {
-    dispatchChange(hirePerson({id: person.id}), t('results.person.hired'));
-  }
+  const hireItem = useHireMenuItem(person?.id);
 
   function handleDelete() {
     dispatchChange(deletePerson({id: person.id}), t('results.person.deleted'));
-  }
-
-  function confirmHire() {
-    openSheet(
-      <ConfirmationSheet
-        icon="account-check-outline"
-        accent="green"
-        title={t('results.person.hireTitle', {name: person.name})}
-        message={t('results.person.hireMessage')}
-        confirmLabel={t('results.person.hire')}
-        onConfirm={handleHire}
-      />,
-    );
   }
 
   function requestDeletion() {
@@ -76,12 +61,7 @@ export function usePersonActions(person) {
         label: t('results.ranking.open'),
         onPress: () => navigation.navigate(ROUTES.RANKING, {positionId: person.positionId}),
       },
-      canEdit &&
-        person.kind === 'candidate' && {
-          icon: 'account-check-outline',
-          label: t('results.person.hire'),
-          onPress: confirmHire,
-        },
+      hireItem,
       canEdit && {
         icon: 'trash-can-outline',
         label: t('common.delete'),

@@ -1,32 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {EmptyState} from '../../../components/feedback/EmptyState';
 import {ErrorState} from '../../../components/feedback/ErrorState';
-import {ROUTES} from '../../../navigation/routeNames';
 import {applyImport} from '../../../redux/thunks/applyImport';
 import {TaskProgress} from '../tasks/TaskProgress';
 import {useFileTask} from '../tasks/useFileTask';
-
-function ImportSuccess({plan: {isRestore, changes}}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const hasPeople = changes.people.length + changes.evaluations.length > 0;
-  return (
-    <EmptyState
-      illustration="success"
-      title={t(isRestore ? 'files.success.restoreTitle' : 'files.success.importTitle')}
-      message={t('files.success.message')}
-      action={{
-        label: t(hasPeople ? 'files.success.viewPeople' : 'files.success.viewPositions'),
-        onPress: () =>
-          navigation.popTo(ROUTES.TABS, {screen: hasPeople ? ROUTES.EVALUATOR : ROUTES.PROFILER}),
-      }}
-      secondaryAction={{label: t('common.done'), onPress: navigation.popToTop}}
-    />
-  );
-}
+import {ImportSuccess} from './ImportSuccess';
 
 /** Shows `renderPreview(startImport)` until `startImport(plan)` is called, then the progress and the result. */
 export function ImportFlow({renderPreview}) {

@@ -31,6 +31,15 @@ it('imports former employees on request', async () => {
   ]);
 });
 
+it('leads through the profile of each imported position', async () => {
+  await pickImportFile('Name,Position\nGrace Kim,Cashier\nTom Walsh,Driver');
+  await confirmImport('Import 2 people');
+  await pressButton('Profile Cashier');
+  await pressButton('Use suggested');
+  await pressButton('Save');
+  expect(await screen.findByRole('button', {name: 'Profile Driver'})).toBeOnTheScreen();
+});
+
 it('lists only the skipped rows when their count is pressed', async () => {
   await pickFixture('report-with-title.csv');
   await pressButton('To skip: 1');

@@ -1,20 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Chip} from '../../../components/chips/Chip';
 import {StatusChip} from '../../../components/chips/StatusChip';
 import {RowGroup} from '../../../components/lists/RowGroup';
 import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
+import {usePullAction} from '../../../hooks/usePullAction';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectIsCompiler} from '../../../redux/selectors/connectionSelectors';
-import {selectCurrentPeriodLabel} from '../../../redux/selectors/evaluationSelectors';
 import {selectUnpublishedChangeCount} from '../../../redux/selectors/standardsSelectors';
 import {
   selectIsPullPending,
   selectPendingCount,
   selectReadyEvaluations,
 } from '../../../redux/selectors/syncSelectors';
-import {enqueuePull} from '../../../redux/slices/syncQueueSlice';
 import {ActionRow} from '../ActionRow';
 import {useLastPullText} from '../pull/useLastPullText';
 import {WorkspaceRow} from '../WorkspaceRow';
@@ -22,30 +21,24 @@ import {LocalSummaryRow} from './LocalSummaryRow';
 
 export function WorkspaceMenu({workspace}) {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const isCompiler = useSelector(selectIsCompiler);
   const isPullPending = useSelector(selectIsPullPending);
   const pendingCount = useSelector(selectPendingCount);
-  const periodLabel = useSelector(selectCurrentPeriodLabel);
   const readyCount = useFocusedSelector(state => selectReadyEvaluations(state).length);
   const changeCount = useFocusedSelector(selectUnpublishedChangeCount);
   const lastPullText = useLastPullText(workspace);
-
-  function pullStandards() {
-    dispatch(enqueuePull());
-    navigation.navigate(ROUTES.PULL_STANDARDS);
-  }
+  const pullAction = usePullAction();
 
   return (
     <RowGroup>
       <WorkspaceRow workspace={workspace} onPress={() => navigation.navigate(ROUTES.WORKSPACE_DETAILS)} />
       <ActionRow
         icon="cloud-download-outline"
-        title={t('sync.pull.title')}
+        title={pullAction.label}
         subtitle={lastPullText}
         chip={isPullPending && <StatusChip status="pending" />}
-        onPress={pullStandards}
+        onPress={pullAction.onPress}
       />
       <ActionRow
         icon="send-outline"
@@ -72,7 +65,7 @@ export function WorkspaceMenu({workspace}) {
         <ActionRow
           icon="chart-box-outline"
           title={t('sync.share.report')}
-          subtitle={periodLabel}
+          subtitle={workspace.currentPeriodLabel ?? t('report.allPeriods')}
           onPress={() => navigation.navigate(ROUTES.SUMMARY_REPORT)}
         />
       ) : (

@@ -6,6 +6,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {EmptyState} from '../../../components/feedback/EmptyState';
+import {MissingProfileNotice} from '../../../components/feedback/MissingProfileNotice';
 import {NoMatchState} from '../../../components/feedback/NoMatchState';
 import {SectionHeader} from '../../../components/headers/SectionHeader';
 import {SearchField} from '../../../components/inputs/SearchField';
@@ -13,8 +14,7 @@ import {Column} from '../../../components/layout/Column';
 import {CardList} from '../../../components/lists/CardList';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ROUTES} from '../../../navigation/routeNames';
-import {selectPeople} from '../../../redux/selectors/personSelectors';
-import {selectPositionsByReadiness} from '../../../redux/selectors/standardsSelectors';
+import {selectPeopleByOrigin, selectPositionsByReadiness} from '../../../redux/selectors/standardsSelectors';
 import {SelectAllButton} from '../SelectAllButton';
 import {usePersonDetails} from '../usePersonDetails';
 import {PeriodRow} from './PeriodRow';
@@ -26,7 +26,7 @@ export function PublishRecordList({collectionName, draft, onWithdraw}) {
   const navigation = useNavigation();
   const getPersonDetails = usePersonDetails();
   const isPeopleList = collectionName === 'people';
-  const records = useSelector(isPeopleList ? selectPeople : selectPositionsByReadiness);
+  const records = useSelector(isPeopleList ? selectPeopleByOrigin : selectPositionsByReadiness);
   const [query, setQuery] = useState('');
 
   const selection = draft.selections[collectionName];
@@ -81,6 +81,7 @@ export function PublishRecordList({collectionName, draft, onWithdraw}) {
       ListEmptyComponent={<NoMatchState onClear={() => setQuery('')} />}
       ListHeaderComponent={
         <Column>
+          <MissingProfileNotice />
           {!isPeopleList && (
             <PeriodRow newPeriodLabel={draft.newPeriodLabel} onChange={draft.setPeriodLabel} />
           )}

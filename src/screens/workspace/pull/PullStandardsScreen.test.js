@@ -1,6 +1,7 @@
 import {buildPerson, buildPosition} from '@facetwise/domain/testing/builders.js';
 import {act, screen, within} from '@testing-library/react-native';
 import {buildStandardPerson, buildStandardPosition} from '../../../../server/testing/builders';
+import {openRating} from '../../../testing/screenPaths';
 import {pressButton, pressSheetButton, pressTab} from '../../../testing/userActions';
 import {buildEvaluatedRecords} from '../../../testing/workspace/createPhonePlatform';
 import {expectText, openShareTab} from '../../../testing/workspace/openShareTab';
@@ -28,6 +29,30 @@ test('an offline pull is pending until the connection returns', async () => {
   await act(async () => platform.connectivity.setOnline(true));
 
   await expectText('Standards are up to date');
+});
+
+test('an evaluator with no people can pull from the People list', async () => {
+  await openShareTab(api, {role: 'evaluator'});
+  await pressTab('Evaluator');
+
+  await pressButton('Pull standards');
+  await pressButton('Done');
+
+  await expectText('Ana Ribeiro');
+});
+
+test('an evaluator can pull a missing profile from the Rating screen', async () => {
+  await openShareTab(api, {
+    role: 'evaluator',
+    positions: [buildPosition({id: 'standard-position', origin: 'standard', profile: []})],
+    people: [buildPerson({id: 'standard-person', origin: 'standard', positionId: 'standard-position'})],
+  });
+  await openRating();
+
+  await pressButton('Pull standards');
+  await pressButton('Done');
+
+  await expectText('0 of 2 rated');
 });
 
 test('one tap removes a renamed position that was never used', async () => {
