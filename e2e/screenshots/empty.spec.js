@@ -33,7 +33,7 @@ describeVariants(() => {
     const phone = await launchNewInstall(launchApp);
     await phone.openTab('common.tabs.Share');
     await phone.capturePages('share');
-    await phone.pressButtons('sync.share.localSummary');
+    await phone.pressButtons('report.title');
     await phone.capturePages('summary', 'report.overview.emptyTitle');
     await phone.pressButtons('common.back', 'files.export.title');
     await phone.captureState('export-evaluations');

@@ -34,7 +34,7 @@ describeVariants(() => {
     await phone.pressControl('radio', /^JSON/);
     await phone.captureState('export-json');
     await phone.closeSheet();
-    await phone.pressControl('checkbox', 'files.export.selectAll');
+    await phone.pressControl('checkbox', 'common.selectAll');
     await phone.captureState('export-disabled', 'files.export.evaluations.hint');
     await phone.openTab('files.export.profiles.tab');
     await phone.captureState('export-profiles');

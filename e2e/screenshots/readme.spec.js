@@ -21,7 +21,7 @@ test('the strip of five screens', async ({launchApp, launchAppAs, page}) => {
   screenshots.push(await phone.takeScreenshot());
 
   const compilerPhone = await launchAppAs('compiler');
-  await compilerPhone.pressButtons('sync.share.report');
+  await compilerPhone.pressButtons('report.title');
   await compilerPhone.waitForText('report.overview.byPosition');
   screenshots.push(await compilerPhone.takeScreenshot());
 

@@ -4,14 +4,14 @@ describeVariants(() => {
   test('summary of the phone', async ({launchApp}) => {
     const phone = await launchApp();
     await phone.openTab('common.tabs.Share');
-    await phone.pressButtons('sync.share.localSummary');
+    await phone.pressButtons('report.title');
     await phone.captureState('local-summary', 'report.overview.byPosition');
   });
 
   test('overview and evaluators', async ({api, launchAppAs}) => {
     const phone = await launchAppAs('compiler');
     api.faults.isFailing = true;
-    await phone.pressButtons('sync.share.report');
+    await phone.pressButtons('report.title');
     await phone.captureState('error', 'common.errorTitle');
     api.faults.isFailing = false;
     api.setSlow(true);
@@ -19,7 +19,7 @@ describeVariants(() => {
     await phone.captureState('loading');
     api.setSlow(false);
     await phone.capturePages('overview', 'report.overview.byPosition');
-    await phone.pressButtons('results.ranking.export');
+    await phone.pressButtons('common.export');
     await phone.captureState('export-menu');
     await phone.closeSheet();
     await phone.openTab('report.evaluators.title');
@@ -28,7 +28,7 @@ describeVariants(() => {
 
   test('people', async ({launchAppAs}) => {
     const phone = await launchAppAs('compiler');
-    await phone.pressButtons('sync.share.report');
+    await phone.pressButtons('report.title');
     await phone.openTab('report.people.title');
     await phone.pressControl('checkbox', 'report.people.showAdjusted');
     await phone.capturePages('people');
@@ -40,7 +40,7 @@ describeVariants(() => {
 
   test('one person', async ({launchAppAs}) => {
     const phone = await launchAppAs('compiler');
-    await phone.pressButtons('sync.share.report');
+    await phone.pressButtons('report.title');
     await phone.openTab('report.people.title');
     await phone.fillSearch('Naomi Fischer');
     await phone.pressButtons(/Naomi Fischer/);

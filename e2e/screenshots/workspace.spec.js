@@ -58,7 +58,7 @@ describeVariants(() => {
     const phone = await launchAppAs('compiler');
     await api.setRole({loginName: 'evaluator', role: 'compiler'});
     await api.setRole({loginName: 'compiler', role: 'evaluator'});
-    await phone.pressButtons('sync.share.report');
+    await phone.pressButtons('report.title');
     await phone.captureState('compilers-only', 'account.compilersOnly');
 
     await api.fetchAs('evaluator', 'DELETE', api.workspacePath);

@@ -9,14 +9,14 @@ const TRANSLATIONS = {
   pt: ({code, lifetimeMinutes}) => ({
     subject: `${code} é o seu código de acesso ao Facetwise`,
     heading: 'Seu código de acesso',
-    instruction: 'Digite este código no aplicativo Facetwise para entrar.',
+    instruction: 'Digite este código no app Facetwise para entrar.',
     expiry: `Ele funciona uma única vez e expira em ${lifetimeMinutes} minutos.`,
     warning: 'Nunca compartilhe este código. Se você não o solicitou, pode ignorar este e-mail.',
   }),
   es: ({code, lifetimeMinutes}) => ({
     subject: `${code} es tu código de acceso a Facetwise`,
     heading: 'Tu código de acceso',
-    instruction: 'Escribe este código en la aplicación Facetwise para iniciar sesión.',
+    instruction: 'Escribe este código en la app Facetwise para iniciar sesión.',
     expiry: `Solo funciona una vez y vence en ${lifetimeMinutes} minutos.`,
     warning: 'Nunca compartas este código. Si no lo pediste, puedes ignorar este correo.',
   }),

@@ -37,7 +37,7 @@ export default {
         'Leaves out key facts or does not listen.',
         'Often has to be asked to clarify or follow up.',
         'Gets routine information across clearly.',
-        'Listens, checks understanding and suits the audience.',
+        'Listens, checks understanding and adapts the message.',
         'Makes hard topics easy to follow, even in conflict.',
       ],
       interviewQuestion:

@@ -28,7 +28,7 @@ export default {
         'Cambia rápido de prioridad y sigue cumpliendo.',
         'Anticipa los cambios y apoya a otros en ellos.',
       ],
-      interviewQuestion: 'Cuéntame una ocasión en que tus prioridades cambiaron de repente. ¿Qué hiciste?',
+      interviewQuestion: 'Háblame de una ocasión en que tus prioridades cambiaron de repente. ¿Qué hiciste?',
     },
     communication: {
       name: 'Comunicación',
@@ -53,7 +53,7 @@ export default {
         'Propone y prueba ideas que mejoran el trabajo.',
         'Crea soluciones que otros acaban adoptando.',
       ],
-      interviewQuestion: 'Cuéntame una idea tuya que mejoró la forma de trabajar. ¿Cuál fue el resultado?',
+      interviewQuestion: 'Háblame de una idea tuya que mejoró la forma de trabajar. ¿Cuál fue el resultado?',
     },
     'customer-focus': {
       name: 'Orientación al cliente',
@@ -103,7 +103,7 @@ export default {
         'Decide bien bajo presión y con pocos datos.',
       ],
       interviewQuestion:
-        'Cuéntame una decisión que tomaste sin tener todos los datos. ¿Cómo sopesaste las opciones?',
+        'Háblame de una decisión que tomaste sin tener todos los datos. ¿Cómo sopesaste las opciones?',
     },
     leadership: {
       name: 'Liderazgo',
@@ -128,7 +128,7 @@ export default {
         'Prioriza bien y a menudo supera las metas.',
         'Supera las metas en los picos y agiliza al equipo.',
       ],
-      interviewQuestion: 'Cuéntame un día con más trabajo que tiempo. ¿Cómo decidiste qué hacer primero?',
+      interviewQuestion: 'Háblame de un día con más trabajo que tiempo. ¿Cómo decidiste qué hacer primero?',
     },
     reliability: {
       name: 'Responsabilidad',

@@ -35,7 +35,7 @@ export function LocalSummaryScreen({navigation}) {
           summary={summary}
           emptyMessage={t('report.overview.emptyLocalMessage')}
           emptyAction={{
-            label: t('results.ranking.emptyAction'),
+            label: t('common.rateSomeone'),
             onPress: () => navigation.popTo(ROUTES.TABS, {screen: ROUTES.EVALUATOR}),
           }}
         />

@@ -51,12 +51,12 @@ export function useReportExport({summary, filters, sourceName}) {
         onPress: () => runTask(shareCsv, 'shareFailed'),
       },
     ];
-    openSheet(<MenuSheet title={t('results.ranking.export')} items={items} />);
+    openSheet(<MenuSheet title={t('common.export')} items={items} />);
   }
 
   const exportAction = submittedCount > 0 && {
     icon: 'export-variant',
-    label: t('results.ranking.export'),
+    label: t('common.export'),
     onPress: openMenu,
   };
   return {exportAction, progress, errorMessage: apiErrorCode ? t(`apiErrors.${apiErrorCode}`) : errorMessage};

@@ -7,7 +7,7 @@ export function SelectAllButton({records, selection}) {
   const areAllSelected = records.every(selection.isSelected);
   return (
     <LinkButton
-      label={t(areAllSelected ? 'sync.selectNone' : 'sync.selectAll')}
+      label={t(areAllSelected ? 'common.selectNone' : 'common.selectAll')}
       onPress={() => selection.setSelected(records, !areAllSelected)}
     />
   );

@@ -60,7 +60,7 @@ describe('slider', () => {
     await startRating(buildPersonRecords([buildDraft()]));
     await pressButton('Clear rating: Teamwork');
     expect(screen.getByRole('adjustable', {name: 'Teamwork'})).toHaveAccessibilityValue({text: 'Not rated'});
-    expect(screen.getByText('Rate 1 more facet to complete')).toBeOnTheScreen();
+    expect(screen.getByText('Rate 1 more facet to complete.')).toBeOnTheScreen();
   });
 });
 

@@ -32,7 +32,7 @@ export function RankingScreen({navigation, route}) {
           illustration="ranking"
           title={t('results.ranking.emptyTitle')}
           message={t('results.ranking.emptyMessage')}
-          action={{label: t('results.ranking.emptyAction'), onPress: navigation.goBack}}
+          action={{label: t('common.rateSomeone'), onPress: navigation.goBack}}
         />
       </Screen>
     );
@@ -44,7 +44,7 @@ export function RankingScreen({navigation, route}) {
       actions={[
         {
           icon: 'export-variant',
-          label: t('results.ranking.export'),
+          label: t('common.export'),
           onPress: () => navigation.navigate(ROUTES.EXPORT, {positionId}),
         },
       ]}

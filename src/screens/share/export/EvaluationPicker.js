@@ -47,7 +47,7 @@ function SelectAllRow({evaluations, selection}) {
   return (
     <RowGroup>
       <CheckboxRow
-        title={t('files.export.selectAll')}
+        title={t('common.selectAll')}
         titleVariant="label"
         isChecked={evaluations.every(selection.isSelected)}
         onChange={isChecked => selection.setSelected(evaluations, isChecked)}

@@ -79,9 +79,7 @@ export function ExportScreen({route}) {
         <Footer hint={isEmpty && t(`files.export.${tab}.hint`)}>
           <Button
             label={
-              isEmpty
-                ? t('files.export.start')
-                : getCountText(`files.export.${tab}.start`, selectedRecords.length)
+              isEmpty ? t('common.export') : getCountText(`files.export.${tab}.start`, selectedRecords.length)
             }
             isDisabled={isEmpty}
             onPress={handleExport}

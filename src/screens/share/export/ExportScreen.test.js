@@ -71,7 +71,7 @@ it('disables Export while nothing is selected', async () => {
   await openExportScreen();
   await pressCheckbox('Select all');
   expect(screen.getByRole('button', {name: 'Export'})).toBeDisabled();
-  expect(screen.getByText('Select at least one evaluation.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose at least one evaluation.')).toBeOnTheScreen();
 });
 
 it('exports profiles alone with the chosen separator', async () => {

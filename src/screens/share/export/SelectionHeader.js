@@ -9,7 +9,7 @@ export function SelectionHeader({title, records, selection}) {
   const {formatCount} = useFormatters();
   const selectedCount = records.filter(selection.isSelected).length;
   const isAllSelected = selectedCount === records.length;
-  const label = t(isAllSelected ? 'files.export.selectNone' : 'files.export.selectAll');
+  const label = t(isAllSelected ? 'common.selectNone' : 'common.selectAll');
   return (
     <SectionHeader
       title={title}

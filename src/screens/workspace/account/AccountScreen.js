@@ -63,7 +63,7 @@ export function AccountScreen({navigation}) {
         <RowGroup>
           <ActionRow
             icon="account-outline"
-            title={t('account.name.title')}
+            title={t('settings.userName.title')}
             subtitle={account.displayName || t('settings.userName.notSet')}
             onPress={() => navigation.navigate(ROUTES.DISPLAY_NAME)}
           />

@@ -19,7 +19,7 @@ export function DisplayNameScreen({navigation}) {
 
   return (
     <SingleFieldScreen
-      title={t('account.name.title')}
+      title={t('settings.userName.title')}
       heading={{
         icon: 'account-outline',
         title: t('account.name.heading'),

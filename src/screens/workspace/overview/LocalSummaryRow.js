@@ -9,8 +9,8 @@ export function LocalSummaryRow() {
   return (
     <ActionRow
       icon="chart-box-outline"
-      title={t('sync.share.localSummary')}
-      subtitle={t('sync.share.localSummaryDetail')}
+      title={t('report.title')}
+      subtitle={t('report.thisPhone')}
       onPress={() => navigation.navigate(ROUTES.LOCAL_SUMMARY)}
     />
   );

@@ -64,7 +64,7 @@ export function WorkspaceMenu({workspace}) {
       {isCompiler ? (
         <ActionRow
           icon="chart-box-outline"
-          title={t('sync.share.report')}
+          title={t('report.title')}
           subtitle={workspace.currentPeriodLabel ?? t('report.allPeriods')}
           onPress={() => navigation.navigate(ROUTES.SUMMARY_REPORT)}
         />

@@ -36,7 +36,7 @@ function NothingToSubmit() {
         hasSubmitted ? t('sync.submit.doneMessage', {count: submittedCount}) : t('sync.submit.emptyMessage')
       }
       action={{
-        label: t('sync.submit.openEvaluator'),
+        label: t('common.rateSomeone'),
         onPress: () => navigation.navigate(ROUTES.TABS, {screen: ROUTES.EVALUATOR}, {pop: true}),
       }}
     />
