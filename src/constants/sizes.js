@@ -5,3 +5,4 @@ export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 48;
 export const DISC_SIZE = 40;
 export const ADD_BUTTON_SIZE = 56;
+export const HEADER_BORDER_WIDTH = 1;

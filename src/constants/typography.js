@@ -29,3 +29,6 @@ export const INPUT_FONT = {fontFamily: NUNITO_REGULAR, fontSize: 15};
 
 /** `maxFontSizeMultiplier` for text in a container of fixed size, such as an avatar or a tab. */
 export const COMPACT_MAX_FONT_SCALE = 1.15;
+
+/** `maxFontSizeMultiplier` for text that does not scroll, such as a header, and so takes height from the content. */
+export const BAR_MAX_FONT_SCALE = 1.25;

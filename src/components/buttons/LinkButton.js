@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingVertical: SPACING.md,
   },
   label: {flexShrink: 1},
 });

@@ -19,7 +19,7 @@ export function FacetComparison({facet, seriesNames, chip}) {
   const weightsText = [...new Set(entries.map(entry => entry.weight))].join(' / ');
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="sm" justify="space-between" isWrapping>
         <AppText variant="label">
           {facet.facetName}

@@ -5,6 +5,8 @@ import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../text/AppText';
 import {Icon} from '../text/Icon';
 
+const MAX_WIDTH = 280;
+
 export function FilterChip({
   label,
   accessibilityLabel = label,
@@ -35,7 +37,7 @@ export function FilterChip({
 
 function createStyles({colors}) {
   return StyleSheet.create({
-    target: {minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', flexShrink: 1, justifyContent: 'center'},
+    target: {minHeight: MIN_TOUCH_SIZE, maxWidth: MAX_WIDTH, flexShrink: 1, justifyContent: 'center'},
     chip: {
       flexDirection: 'row',
       alignItems: 'center',

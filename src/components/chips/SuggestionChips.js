@@ -1,4 +1,4 @@
-import {Row} from '../layout/Row';
+import {ChipRow} from './ChipRow';
 import {FilterChip} from './FilterChip';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -6,7 +6,7 @@ const MAX_SUGGESTION_COUNT = 8;
 /** Offers texts that are already in use for the field above. */
 export function SuggestionChips({suggestions, value, onChange}) {
   return (
-    <Row gap="sm" isWrapping>
+    <ChipRow>
       {suggestions.slice(0, MAX_SUGGESTION_COUNT).map(suggestion => (
         <FilterChip
           key={suggestion}
@@ -15,6 +15,6 @@ export function SuggestionChips({suggestions, value, onChange}) {
           onPress={() => onChange(suggestion)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }

@@ -1,5 +1,6 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {SPACING} from '../../constants/sizes';
+import {BAR_MAX_FONT_SCALE} from '../../constants/typography';
 import {useTheme} from '../../hooks/useTheme';
 import {LinkButton} from '../buttons/LinkButton';
 import {Row} from '../layout/Row';
@@ -17,20 +18,41 @@ export function Banner({tone, icon, message, isBusy = false, action}) {
   const {colors, gutter} = useTheme();
   const {background, foreground} = BANNER_TONES[tone];
   return (
-    <Row gap="sm" aria-live="polite" style={{paddingHorizontal: gutter, backgroundColor: colors[background]}}>
-      {isBusy ? (
-        <ActivityIndicator color={colors[foreground]} />
-      ) : (
-        <Icon name={icon} size={20} color={foreground} />
+    <Row
+      gap="sm"
+      justify="flex-end"
+      isWrapping
+      aria-live="polite"
+      style={[styles.banner, {paddingHorizontal: gutter, backgroundColor: colors[background]}]}
+    >
+      <Row gap="sm" style={styles.status}>
+        {isBusy ? (
+          <ActivityIndicator color={colors[foreground]} />
+        ) : (
+          <Icon name={icon} size={20} color={foreground} />
+        )}
+        <AppText
+          variant="control"
+          color={foreground}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </Row>
+      {action && (
+        <View style={styles.action}>
+          <LinkButton color={foreground} {...action} />
+        </View>
       )}
-      <AppText variant="control" color={foreground} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <LinkButton color={foreground} {...action} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  message: {flex: 1, paddingVertical: SPACING.sm},
+  banner: {paddingVertical: SPACING.sm},
+  // An action that needs more than the remaining width moves to a second line.
+  status: {flexBasis: '65%', flexGrow: 1},
+  message: {flex: 1},
+  action: {marginVertical: -SPACING.sm},
 });

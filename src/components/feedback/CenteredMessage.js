@@ -7,12 +7,12 @@ import {AppText} from '../text/AppText';
 export function CenteredMessage({graphic, title, titleVariant = 'title', message}) {
   return (
     <Column gap="sm">
-      <View style={styles.graphic}>{graphic}</View>
+      {graphic && <View style={styles.graphic}>{graphic}</View>}
       <AppText role="heading" variant={titleVariant} align="center">
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" align="center" selectable>
+        <AppText color="textSecondary" align="center" selectable style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -21,5 +21,6 @@ export function CenteredMessage({graphic, title, titleVariant = 'title', message
 }
 
 const styles = StyleSheet.create({
-  graphic: {alignItems: 'center', marginBottom: SPACING.xs},
+  graphic: {alignItems: 'center', marginBottom: SPACING.sm},
+  message: {paddingHorizontal: SPACING.sm},
 });

@@ -1,10 +1,12 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {SPACING} from '../../constants/sizes';
 import {Button} from '../buttons/Button';
 import {LinkButton} from '../buttons/LinkButton';
 import {Illustration} from '../illustrations/Illustration';
 import {Column} from '../layout/Column';
 import {CenteredMessage} from './CenteredMessage';
+
+const MIN_BUTTON_WIDTH = 160;
 
 /** Fills a screen or an empty list. `action` and `secondaryAction` are `{label, onPress}`. */
 export function EmptyState({illustration, title, message, action, secondaryAction}) {
@@ -16,7 +18,11 @@ export function EmptyState({illustration, title, message, action, secondaryActio
     >
       <CenteredMessage graphic={<Illustration name={illustration} />} title={title} message={message} />
       <Column gap="xs" align="center">
-        {action && <Button {...action} />}
+        {action && (
+          <View style={styles.button}>
+            <Button {...action} />
+          </View>
+        )}
         {secondaryAction && <LinkButton {...secondaryAction} />}
       </Column>
     </ScrollView>
@@ -28,7 +34,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.xl,
-    paddingHorizontal: SPACING.xl,
-    paddingVertical: SPACING.lg,
+    padding: SPACING.lg,
   },
+  button: {minWidth: MIN_BUTTON_WIDTH},
 });

@@ -5,12 +5,13 @@ import {useTheme} from '../../hooks/useTheme';
 import {Column} from '../layout/Column';
 import {Caption} from '../text/Caption';
 
-export function LoadingState({message}) {
+export function LoadingState({graphic, message}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   return (
     <Column align="center" aria-live="polite" style={styles.container}>
-      <ActivityIndicator size="large" color={colors.primaryText} />
+      {graphic}
+      <ActivityIndicator size={graphic ? 'small' : 'large'} color={colors.primaryText} />
       <Caption align="center">{message ?? t('common.loading')}</Caption>
     </Column>
   );

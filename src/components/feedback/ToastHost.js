@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {RADIUS, SPACING} from '../../constants/sizes';
+import {CONTROL_HEIGHT, RADIUS, SPACING} from '../../constants/sizes';
 import {useStyles} from '../../hooks/useStyles';
+import {useTheme} from '../../hooks/useTheme';
 import {IconDisc} from '../cards/IconDisc';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
@@ -13,11 +14,12 @@ const TOAST_CONFIG = {
 };
 
 function ToastMessage({icon, accent, message}) {
+  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   return (
-    <Row gap="sm" style={styles.toast}>
+    <Row style={[styles.toast, {borderColor: colors[accent], backgroundColor: colors[`${accent}Tint`]}]}>
       <IconDisc icon={icon} accent={accent} size={28} />
-      <AppText variant="control" numberOfLines={4} style={styles.message}>
+      <AppText variant="label" numberOfLines={4} style={styles.message}>
         {message}
       </AppText>
     </Row>
@@ -35,19 +37,18 @@ export function ToastHost() {
   );
 }
 
-function createStyles({colors, gutter}) {
+function createStyles({colors}) {
   return StyleSheet.create({
     overlay: {pointerEvents: 'none'},
     toast: {
       pointerEvents: 'none',
-      maxWidth: '92%',
-      paddingLeft: SPACING.sm,
-      paddingRight: gutter,
+      alignSelf: 'stretch',
+      minHeight: CONTROL_HEIGHT,
+      marginHorizontal: SPACING.sm,
+      paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.sm,
       borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: RADIUS.sheet,
-      backgroundColor: colors.surface,
+      borderRadius: RADIUS.card,
       boxShadow: `0 4px 16px ${colors.shadow}`,
     },
     message: {flexShrink: 1},

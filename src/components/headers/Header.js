@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACING} from '../../constants/sizes';
+import {HEADER_BORDER_WIDTH, SPACING} from '../../constants/sizes';
+import {BAR_MAX_FONT_SCALE} from '../../constants/typography';
 import {useStyles} from '../../hooks/useStyles';
 import {IconButton} from '../buttons/IconButton';
 import {AppText} from '../text/AppText';
@@ -10,13 +11,20 @@ import {Caption} from '../text/Caption';
 import {HelpButton} from './HelpButton';
 
 /** `actions` is `[{icon, label, onPress}]`, where a falsy entry is skipped. Help always follows them. */
-export function Header({title, subtitle, actions = [], isRoot = false}) {
+export function Header({title, subtitle, actions = [], isRoot = false, hasBorder}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, isRoot && styles.rootHeader, {paddingTop: insets.top}]}>
+    <View
+      style={[
+        styles.header,
+        isRoot && styles.rootHeader,
+        hasBorder && styles.border,
+        {paddingTop: insets.top},
+      ]}
+    >
       {!isRoot && (
         <IconButton
           icon="chevron-left"
@@ -27,10 +35,19 @@ export function Header({title, subtitle, actions = [], isRoot = false}) {
         />
       )}
       <View style={styles.titles}>
-        <AppText role="heading" variant={isRoot ? 'title' : 'subtitle'} numberOfLines={subtitle ? 1 : 2}>
+        <AppText
+          role="heading"
+          variant={isRoot ? 'title' : 'subtitle'}
+          numberOfLines={subtitle ? 1 : 2}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {title}
         </AppText>
-        {subtitle ? <Caption numberOfLines={1}>{subtitle}</Caption> : null}
+        {subtitle ? (
+          <Caption numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {subtitle}
+          </Caption>
+        ) : null}
       </View>
       {actions.filter(Boolean).map(action => (
         <IconButton key={action.icon} {...action} />
@@ -49,6 +66,7 @@ function createStyles({colors, gutter}) {
       backgroundColor: colors.surface,
     },
     rootHeader: {paddingLeft: gutter},
+    border: {borderBottomWidth: HEADER_BORDER_WIDTH, borderBottomColor: colors.border},
     titles: {flex: 1, minHeight: 56, justifyContent: 'center', paddingVertical: SPACING.xs},
   });
 }

@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
-import {SPACING} from '../../constants/sizes';
+import {MIN_TOUCH_SIZE, SPACING} from '../../constants/sizes';
 import {Row} from '../layout/Row';
 import {AppText} from '../text/AppText';
 import {InlineDetail} from '../text/InlineDetail';
 
-/** `detail` follows the title in small type. `action` is an element, usually a LinkButton. */
+/** `detail` follows the title in small type. `action` is an element, which moves below a title that needs the width. */
 export function SectionHeader({title, detail, action}) {
   return (
-    <Row style={action && styles.rowWithAction}>
-      <AppText role="heading" variant="heading" style={[styles.title, action && styles.titleWithAction]}>
+    <Row justify="space-between" isWrapping style={action && styles.rowWithAction}>
+      <AppText role="heading" variant="heading" style={styles.title}>
         {title}
         <InlineDetail text={detail} />
       </AppText>
@@ -19,8 +19,12 @@ export function SectionHeader({title, detail, action}) {
 
 const styles = StyleSheet.create({
   // The action's touch target extends into the surrounding gaps instead of adding height.
-  rowWithAction: {marginVertical: -SPACING.md},
-  titleWithAction: {paddingVertical: SPACING.md},
-  title: {flex: 1},
-  action: {maxWidth: '55%'},
+  rowWithAction: {marginVertical: -SPACING.md, paddingVertical: SPACING.md},
+  action: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginVertical: -SPACING.md,
+  },
+  title: {maxWidth: '100%'},
 });

@@ -1,5 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, SPACING} from '../../constants/sizes';
+import {HEADER_BORDER_WIDTH, MIN_TOUCH_SIZE, SPACING} from '../../constants/sizes';
 import {useStyles} from '../../hooks/useStyles';
 import {Touchable} from '../buttons/Touchable';
 import {AppText} from '../text/AppText';
@@ -43,7 +43,13 @@ export function TopTabs({tabs, value, onChange}) {
 
 function createStyles({colors}) {
   return StyleSheet.create({
-    bar: {borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface},
+    bar: {
+      // Covers the border of the header above, so that both look like one bar.
+      marginTop: -HEADER_BORDER_WIDTH,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+      backgroundColor: colors.surface,
+    },
     tabs: {flexGrow: 1},
     tab: {
       flexGrow: 1,

@@ -30,7 +30,9 @@ const DRAWINGS = {
 
 /** `name` is a key of DRAWINGS. `heightRatio` is the fraction of the window's height that it takes. */
 export function Illustration({name, heightRatio = 0.19}) {
-  const height = Math.round(useWindowDimensions().height * heightRatio);
+  const {height: windowHeight, fontScale} = useWindowDimensions();
+  // Larger text needs the space more than the drawing does.
+  const height = Math.round((windowHeight * heightRatio) / Math.max(fontScale, 1));
   const Drawing = DRAWINGS[name];
   return (
     <View aria-hidden>

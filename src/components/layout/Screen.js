@@ -16,7 +16,7 @@ export function Screen({background = 'canvas', headerContent, footer, children, 
   return (
     // Edge-to-edge Android ignores `adjustResize`, so both platforms need `padding`.
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frameStyle]}>
-      <Header {...headerProps} />
+      <Header hasBorder={background === 'canvas'} {...headerProps} />
       {headerContent}
       <StorageBanner />
       <View style={styles.fill}>{children}</View>

@@ -39,12 +39,12 @@ export function ListRow({
         titleColor={titleColor}
         maxLineCount={MAX_LINE_COUNT}
       >
+        {children}
         {chip && !isChipInline && (
           <Row gap="xs" isWrapping style={styles.chipRow}>
             {chip}
           </Row>
         )}
-        {children}
       </TitleBlock>
       {isChipInline && chip}
       {trailing}

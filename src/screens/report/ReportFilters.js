@@ -1,7 +1,7 @@
 import {PERSON_KINDS} from '@facetwise/domain/schemas/fields.js';
 import {useTranslation} from 'react-i18next';
+import {ChipRow} from '../../components/chips/ChipRow';
 import {SelectChip} from '../../components/chips/SelectChip';
-import {Row} from '../../components/layout/Row';
 
 /** `filters` is `{periodLabel, kind}`, where null matches all. */
 export function ReportFilters({filters, periodLabels, onChange}) {
@@ -15,7 +15,7 @@ export function ReportFilters({filters, periodLabels, onChange}) {
     label: value ? t(`common.kinds.${value}`) : t('report.everyone'),
   }));
   return (
-    <Row gap="sm">
+    <ChipRow>
       <SelectChip
         title={t('common.period')}
         options={periodOptions}
@@ -28,6 +28,6 @@ export function ReportFilters({filters, periodLabels, onChange}) {
         value={filters.kind}
         onChange={kind => onChange({...filters, kind})}
       />
-    </Row>
+    </ChipRow>
   );
 }

@@ -9,7 +9,7 @@ const ICONS = {
   evaluations: 'clipboard-check-outline',
   people: 'account-multiple-outline',
   positions: 'briefcase-outline',
-  facets: 'diamond-outline',
+  facets: 'diamond-stone',
   profiles: 'tune-variant',
   knownEvaluations: 'check-all',
   differingEvaluations: 'not-equal-variant',

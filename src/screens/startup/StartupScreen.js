@@ -1,10 +1,13 @@
 import {useTranslation} from 'react-i18next';
+import Mark from '../../assets/mark.svg';
 import {EmptyState} from '../../components/feedback/EmptyState';
 import {LoadingState} from '../../components/feedback/LoadingState';
 import {HelpSheet} from '../../components/sheets/HelpSheet';
 import {useOpenSheet} from '../../hooks/useOpenSheet';
 import {SheetProvider} from '../../providers/SheetProvider';
 import {NewerFormatError} from '../../services/storage/readStoredState';
+
+const MARK_SIZE = 96;
 
 function StartupError({error, onRetry}) {
   const {t} = useTranslation();
@@ -29,7 +32,11 @@ function StartupError({error, onRetry}) {
 export function StartupScreen({error, onRetry}) {
   return (
     <SheetProvider>
-      {error ? <StartupError error={error} onRetry={onRetry} /> : <LoadingState />}
+      {error ? (
+        <StartupError error={error} onRetry={onRetry} />
+      ) : (
+        <LoadingState graphic={<Mark width={MARK_SIZE} height={MARK_SIZE} />} />
+      )}
     </SheetProvider>
   );
 }

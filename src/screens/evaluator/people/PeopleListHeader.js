@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {StatCard} from '../../../components/cards/StatCard';
 import {TileRow} from '../../../components/cards/TileRow';
+import {ChipRow} from '../../../components/chips/ChipRow';
 import {SelectChip} from '../../../components/chips/SelectChip';
 import {SearchField} from '../../../components/inputs/SearchField';
 import {Column} from '../../../components/layout/Column';
-import {Row} from '../../../components/layout/Row';
 import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
 import {selectTeamFilter} from '../../../redux/selectors/peopleListSelectors';
 import {selectTeams} from '../../../redux/selectors/personSelectors';
@@ -27,10 +27,12 @@ export function PeopleListHeader({filters}) {
   const dispatch = useDispatch();
   const teams = useFocusedSelector(selectTeams);
   const teamFilter = useFocusedSelector(selectTeamFilter);
+  // During a search the cards would push the results under the keyboard. An active filter stays visible.
+  const hasProgressCards = filters.query === '' || filters.progress !== null;
 
   return (
     <Column gap="sm">
-      <Row gap="sm">
+      <ChipRow>
         <SelectChip
           title={t('common.period')}
           icon="calendar-blank-outline"
@@ -48,20 +50,22 @@ export function PeopleListHeader({filters}) {
             onChange={team => dispatch(updateSettings({teamFilter: team}))}
           />
         )}
-      </Row>
-      <TileRow>
-        {PROGRESS_CARDS.map(({progress, icon, accent}) => (
-          <StatCard
-            key={progress}
-            icon={icon}
-            accent={accent}
-            label={t(`evaluator.people.progress.${progress}`)}
-            count={filters.rows.filter(row => row.progress === progress).length}
-            isSelected={progress === filters.progress}
-            onPress={() => filters.setProgress(progress === filters.progress ? null : progress)}
-          />
-        ))}
-      </TileRow>
+      </ChipRow>
+      {hasProgressCards && (
+        <TileRow>
+          {PROGRESS_CARDS.map(({progress, icon, accent}) => (
+            <StatCard
+              key={progress}
+              icon={icon}
+              accent={accent}
+              label={t(`evaluator.people.progress.${progress}`)}
+              count={filters.rows.filter(row => row.progress === progress).length}
+              isSelected={progress === filters.progress}
+              onPress={() => filters.setProgress(progress === filters.progress ? null : progress)}
+            />
+          ))}
+        </TileRow>
+      )}
       <SearchField label={t('evaluator.people.search')} query={filters.query} onChange={filters.setQuery} />
     </Column>
   );

@@ -7,6 +7,7 @@ import {SuggestionChips} from '../../../components/chips/SuggestionChips';
 import {DropdownField} from '../../../components/inputs/DropdownField';
 import {FormTextField} from '../../../components/inputs/FormTextField';
 import {PositionField} from '../../../components/inputs/PositionField';
+import {Column} from '../../../components/layout/Column';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import {selectTeams} from '../../../redux/selectors/personSelectors';
 
@@ -47,18 +48,20 @@ export function PersonFields({positions, isNewPerson}) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <FormTextField
-        name="team"
-        label={t('evaluator.personForm.team')}
-        detail={t('common.optional')}
-        placeholder={t('evaluator.personForm.teamExample')}
-        autoCapitalize="words"
-      />
-      <SuggestionChips
-        suggestions={filterByQuery(teams, values.team, team => team)}
-        value={values.team}
-        onChange={team => setFieldValue('team', team)}
-      />
+      <Column gap="xs">
+        <FormTextField
+          name="team"
+          label={t('evaluator.personForm.team')}
+          detail={t('common.optional')}
+          placeholder={t('evaluator.personForm.teamExample')}
+          autoCapitalize="words"
+        />
+        <SuggestionChips
+          suggestions={filterByQuery(teams, values.team, team => team)}
+          value={values.team}
+          onChange={team => setFieldValue('team', team)}
+        />
+      </Column>
     </ScreenScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import {MAX_NOTE_LENGTH} from '@facetwise/domain/limits.js';
 import {memo, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {LinkButton} from '../../../components/buttons/LinkButton';
 import {Card} from '../../../components/cards/Card';
 import {Notice} from '../../../components/feedback/Notice';
@@ -43,7 +43,9 @@ export const FacetRatingCard = memo(function FacetRatingCard({
     <Card style={styles.card}>
       <FacetHeading name={name} share={share} value={shownValue} />
       {isInterview && facet.interviewQuestion ? (
-        <Notice icon="chat-question-outline" message={facet.interviewQuestion} />
+        <View style={styles.question}>
+          <Notice icon="chat-question-outline" message={facet.interviewQuestion} />
+        </View>
       ) : null}
       <RatingGuide facet={facet} value={shownValue} />
       <RatingSlider
@@ -87,5 +89,6 @@ export const FacetRatingCard = memo(function FacetRatingCard({
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, paddingBottom: SPACING.xs},
+  question: {marginVertical: SPACING.xs},
   links: {minHeight: SPACING.md, marginTop: -SPACING.xs},
 });

@@ -10,7 +10,7 @@ import {Row} from '../../../components/layout/Row';
 import {Caption} from '../../../components/text/Caption';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
-import {SPACING} from '../../../constants/sizes';
+import {HEADER_BORDER_WIDTH, SPACING} from '../../../constants/sizes';
 import {COMPACT_MAX_FONT_SCALE} from '../../../constants/typography';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useStyles} from '../../../hooks/useStyles';
@@ -64,6 +64,8 @@ export function LiveScore({profile, fields, isPeriodExpanded, onPeriodPress}) {
 function createStyles({colors, gutter}) {
   return StyleSheet.create({
     panel: {
+      // Covers the border of the header above, so that both look like one bar.
+      marginTop: -HEADER_BORDER_WIDTH,
       paddingHorizontal: gutter,
       paddingBottom: SPACING.md,
       borderBottomWidth: 1,

@@ -6,6 +6,7 @@ import {InsightCard} from '../../../components/cards/InsightCard';
 import {Notice} from '../../../components/feedback/Notice';
 import {ScreenScrollView} from '../../../components/layout/ScreenScrollView';
 import {AppText} from '../../../components/text/AppText';
+import {Caption} from '../../../components/text/Caption';
 import {InlineDetail} from '../../../components/text/InlineDetail';
 import {getFacetIcon} from '../../../constants/icons';
 
@@ -28,7 +29,7 @@ export function FacetDetails({facet, lockReason}) {
                 {t(`common.levels.${key}`)}
                 <InlineDetail text={t('profiler.facetForm.levelRange', {minValue, maxValue})} />
               </AppText>
-              <AppText color="textSecondary">{facet.levelDescriptions[levelIndex]}</AppText>
+              <Caption>{facet.levelDescriptions[levelIndex]}</Caption>
             </View>
           ))}
         </Card>

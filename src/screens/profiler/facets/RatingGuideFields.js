@@ -3,8 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconDisc} from '../../../components/cards/IconDisc';
 import {FormTextField} from '../../../components/inputs/FormTextField';
+import {Row} from '../../../components/layout/Row';
 import {ListRow} from '../../../components/lists/ListRow';
 import {RowGroup} from '../../../components/lists/RowGroup';
+import {TitleBlock} from '../../../components/text/TitleBlock';
 
 export function RatingGuideFields({isInitiallyExpanded}) {
   const {t} = useTranslation();
@@ -26,7 +28,13 @@ export function RatingGuideFields({isInitiallyExpanded}) {
 
   return (
     <>
-      <ListRow title={t('profiler.facetForm.guide')} subtitle={t('profiler.facetForm.guideHint')} />
+      <Row>
+        <TitleBlock
+          title={t('profiler.facetForm.guide')}
+          titleVariant="subtitle"
+          subtitle={t('profiler.facetForm.guideHint')}
+        />
+      </Row>
       {RATING_LEVELS.map(({key, minValue, maxValue}, levelIndex) => (
         <FormTextField
           key={key}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
+import {Button} from '../../../components/buttons/Button';
 import {LinkButton} from '../../../components/buttons/LinkButton';
 import {Card} from '../../../components/cards/Card';
 import {IconDisc} from '../../../components/cards/IconDisc';
@@ -10,6 +11,7 @@ import {TitleBlock} from '../../../components/text/TitleBlock';
 import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
 import {useProfileChooser} from '../../../hooks/useProfileChooser';
 import {useStartEvaluation} from '../../../hooks/useStartEvaluation';
+import {useTheme} from '../../../hooks/useTheme';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectFirstScoreStep} from '../../../redux/selectors/firstScoreSelectors';
 import {selectPeople} from '../../../redux/selectors/personSelectors';
@@ -18,6 +20,7 @@ const STEPS = ['profile', 'person', 'rating'];
 
 export function FirstScoreCard() {
   const {t} = useTranslation();
+  const {isCompact} = useTheme();
   const navigation = useNavigation();
   const store = useStore();
   const step = useFocusedSelector(selectFirstScoreStep);
@@ -42,6 +45,7 @@ export function FirstScoreCard() {
     rating: choosePersonToRate,
   };
   const stepIndex = STEPS.indexOf(step);
+  const action = {label: t(`profiler.firstScore.${step}.action`), onPress: stepActions[step]};
 
   return (
     <Card>
@@ -51,9 +55,10 @@ export function FirstScoreCard() {
           title={t(`profiler.firstScore.${step}.title`)}
           subtitle={t('profiler.firstScore.progress', {stepNumber: stepIndex + 1, stepCount: STEPS.length})}
         />
-        <LinkButton label={t(`profiler.firstScore.${step}.action`)} onPress={stepActions[step]} />
+        {!isCompact && <LinkButton {...action} />}
       </Row>
       <ProgressBar percentage={(100 * stepIndex) / STEPS.length} />
+      {isCompact && <Button variant="outlined" {...action} />}
     </Card>
   );
 }

@@ -33,7 +33,7 @@ export function ReadOnlyProfile({profile, onDuplicate}) {
         <ListRow
           leading={<IconDisc icon={getFacetIcon(facetsById[entry.facetId])} />}
           title={facetsById[entry.facetId].name}
-          trailing={<Chip label={t('common.weight', {weight: entry.weight})} />}
+          chip={<Chip label={t('common.weight', {weight: entry.weight})} />}
         >
           <ShareLabel profile={profile} entryIndex={profile.indexOf(entry)} />
         </ListRow>

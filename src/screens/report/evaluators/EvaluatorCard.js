@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar} from '../../../components/cards/Avatar';
 import {Card} from '../../../components/cards/Card';
+import {PersonHeading} from '../../../components/cards/PersonHeading';
 import {Column} from '../../../components/layout/Column';
 import {Row} from '../../../components/layout/Row';
 import {Caption} from '../../../components/text/Caption';
 import {ScoreText} from '../../../components/text/ScoreText';
 import {Statistic} from '../../../components/text/Statistic';
-import {TitleBlock} from '../../../components/text/TitleBlock';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {CalibrationNotice} from './CalibrationNotice';
 
@@ -16,14 +15,17 @@ export function EvaluatorCard({evaluator}) {
   const name = evaluator.displayName || evaluator.email;
   return (
     <Card>
-      <Row accessible>
-        <Avatar name={name} />
-        <TitleBlock title={name} subtitle={t(`account.roles.${evaluator.role}`)} />
-        <Column gap="none" align="flex-end">
-          <ScoreText score={evaluator.averageScore} />
-          <Caption>{t('report.average')}</Caption>
-        </Column>
-      </Row>
+      <PersonHeading
+        accessible
+        name={name}
+        subtitle={t(`account.roles.${evaluator.role}`)}
+        trailing={
+          <Column gap="none" align="flex-end">
+            <ScoreText variant="title" score={evaluator.averageScore} />
+            <Caption>{t('report.average')}</Caption>
+          </Column>
+        }
+      />
       <Row gap="none">
         <Statistic valueText={formatCount(evaluator.draftCount)} label={t('common.status.draft')} />
         <Statistic valueText={formatCount(evaluator.completeCount)} label={t('common.status.complete')} />

@@ -17,11 +17,12 @@ export function PersonResultRow({result, filters, isAdjustedShown}) {
   const {t} = useTranslation();
   const {formatScore} = useFormatters();
   const navigation = useNavigation();
-  const subtitle = joinDetails(t(`common.kind.${result.personKind}`), formatIdentification(result));
-  const panelText = joinDetails(
-    t('report.evaluatorCount', {count: evaluatorCount}),
-    evaluatorCount > 1 && `${formatScore(result.lowestScore)}–${formatScore(result.highestScore)}`,
-  );
+  const kindText = t(`common.kind.${result.personKind}`);
+  const identification = formatIdentification(result);
+  const evaluatorCountText = t('report.evaluatorCount', {count: evaluatorCount});
+  const scoreRangeText =
+    evaluatorCount > 1 && `${formatScore(result.lowestScore)}–${formatScore(result.highestScore)}`;
+  const details = joinDetails(scoreRangeText, identification);
   const adjustedText =
     isAdjustedShown && t('report.people.adjusted', {score: formatScore(result.adjustedScore)});
   const localText = result.origin === 'local' && t('report.people.local');
@@ -33,13 +34,15 @@ export function PersonResultRow({result, filters, isAdjustedShown}) {
         personName,
         formatScore(averageScore),
         adjustedText,
-        panelText,
-        subtitle,
+        evaluatorCountText,
+        scoreRangeText,
+        kindText,
+        identification,
         localText,
       )}
       leading={<NumberDisc number={rank} isHighlighted={rank === 1} />}
       title={personName}
-      subtitle={subtitle}
+      subtitle={joinDetails(kindText, evaluatorCountText)}
       chip={localText && <Chip label={localText} />}
       trailing={
         <Column gap="none" align="flex-end">
@@ -51,7 +54,7 @@ export function PersonResultRow({result, filters, isAdjustedShown}) {
         navigation.navigate(ROUTES.PERSON_REPORT, {personId, personName, positionId, positionTitle, filters})
       }
     >
-      <Caption>{panelText}</Caption>
+      {details ? <Caption numberOfLines={2}>{details}</Caption> : null}
     </ListRow>
   );
 }

@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {LinkButton} from '../../../components/buttons/LinkButton';
-import {Avatar} from '../../../components/cards/Avatar';
 import {Card} from '../../../components/cards/Card';
+import {PersonHeading} from '../../../components/cards/PersonHeading';
 import {Notice} from '../../../components/feedback/Notice';
 import {Row} from '../../../components/layout/Row';
 import {Caption} from '../../../components/text/Caption';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {NoteText} from '../../../components/text/NoteText';
 import {ScoreText} from '../../../components/text/ScoreText';
-import {TitleBlock} from '../../../components/text/TitleBlock';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {formatMemberName} from './formatMemberName';
 
@@ -20,21 +19,22 @@ export function SubmissionCard({evaluation, onVoid}) {
 
   return (
     <Card>
-      <Row>
-        <Avatar name={evaluatorName} />
-        <TitleBlock
-          title={evaluatorName}
-          subtitle={joinDetails(formatShortDate(evaluation.date), evaluation.periodLabel)}
-        />
-        <ScoreText score={evaluation.score} color={isLatest ? 'textPrimary' : 'textSecondary'} />
-        {!voiding && (
-          <LinkButton
-            label={t('report.void.action')}
-            accessibilityLabel={`${t('report.void.action')}: ${evaluatorName}`}
-            onPress={onVoid}
-          />
-        )}
-      </Row>
+      <PersonHeading
+        name={evaluatorName}
+        subtitle={joinDetails(formatShortDate(evaluation.date), evaluation.periodLabel)}
+        trailing={
+          <Row>
+            <ScoreText score={evaluation.score} color={isLatest ? 'textPrimary' : 'textSecondary'} />
+            {!voiding && (
+              <LinkButton
+                label={t('report.void.action')}
+                accessibilityLabel={`${t('report.void.action')}: ${evaluatorName}`}
+                onPress={onVoid}
+              />
+            )}
+          </Row>
+        }
+      />
       <NoteText note={evaluation.comment} />
       {!isLatest && !voiding && <Caption>{t('report.person.superseded')}</Caption>}
       {voiding && (

@@ -2,16 +2,14 @@ import {isScored} from '@facetwise/domain/evaluations.js';
 import {hasDifferentWeights} from '@facetwise/domain/insights/weights.js';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Avatar} from '../../../components/cards/Avatar';
 import {Card} from '../../../components/cards/Card';
+import {PersonHeading} from '../../../components/cards/PersonHeading';
 import {TrendChart} from '../../../components/charts/TrendChart';
 import {StandardMark} from '../../../components/chips/StandardMark';
-import {Row} from '../../../components/layout/Row';
 import {Caption} from '../../../components/text/Caption';
 import {formatIdentification} from '../../../components/text/formatIdentification';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {ScoreText} from '../../../components/text/ScoreText';
-import {TitleBlock} from '../../../components/text/TitleBlock';
 import {COMPACT_MAX_FONT_SCALE} from '../../../constants/typography';
 import {selectPosition} from '../../../redux/selectors/positionSelectors';
 import {DifferentWeightsNotice} from '../../../components/feedback/DifferentWeightsNotice';
@@ -32,23 +30,22 @@ export function PersonCard({person, evaluations}) {
 
   return (
     <Card>
-      <Row>
-        <Avatar name={person.name} />
-        <TitleBlock
-          title={person.name}
-          subtitle={joinDetails(t(`common.kind.${person.kind}`), position.title)}
-        >
-          {identification ? <Caption>{identification}</Caption> : null}
-          <StandardMark record={person} />
-        </TitleBlock>
-        {latestEvaluation && (
-          <ScoreText
-            variant="number"
-            score={latestEvaluation.score}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          />
-        )}
-      </Row>
+      <PersonHeading
+        name={person.name}
+        subtitle={joinDetails(t(`common.kind.${person.kind}`), position.title)}
+        trailing={
+          latestEvaluation && (
+            <ScoreText
+              variant="number"
+              score={latestEvaluation.score}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            />
+          )
+        }
+      >
+        {identification ? <Caption>{identification}</Caption> : null}
+        <StandardMark record={person} />
+      </PersonHeading>
       {trendEvaluations.length > 1 && (
         <TrendChart points={trendEvaluations.map(({periodLabel, score}) => ({label: periodLabel, score}))} />
       )}

@@ -2,9 +2,9 @@ import {getCalendarDate, isDateRangeReversed} from '@facetwise/domain/dates.js';
 import dayjs from 'dayjs';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ChipRow} from '../../../components/chips/ChipRow';
 import {FilterChip} from '../../../components/chips/FilterChip';
 import {FieldError} from '../../../components/inputs/FieldError';
-import {Row} from '../../../components/layout/Row';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {DateRangeCard} from './DateRangeCard';
 
@@ -38,7 +38,7 @@ export function RankingFilters({filters: {dateRange, isLatestOnly}, onChange}) {
 
   return (
     <>
-      <Row gap="sm" isWrapping>
+      <ChipRow>
         <FilterChip
           icon="calendar-blank-outline"
           label={datesText}
@@ -52,7 +52,7 @@ export function RankingFilters({filters: {dateRange, isLatestOnly}, onChange}) {
           isSelected={isLatestOnly}
           onPress={() => onChange({isLatestOnly: !isLatestOnly})}
         />
-      </Row>
+      </ChipRow>
       {isDateRangeReversed(dateRange) && <FieldError message={t('results.ranking.reversedRange')} />}
       {hasDateRange && isEditingDates && (
         <DateRangeCard

@@ -9,6 +9,7 @@ import {Row} from '../../../components/layout/Row';
 import {Caption} from '../../../components/text/Caption';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {Statistic} from '../../../components/text/Statistic';
+import {SPACING} from '../../../constants/sizes';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {selectEvaluationStatus} from '../../../redux/selectors/evaluationSelectors';
 import {formatAuthor} from '../formatAuthor';
@@ -40,7 +41,7 @@ export function ScoreCard({evaluation, insights: {change, ranking, employeeAvera
         <StatusChip status={status} />
       </Row>
       <ScoreGauge score={evaluation.score} />
-      <Row gap="none" align="flex-start">
+      <Row gap="none" align="flex-start" style={styles.statistics}>
         {change && (
           <Statistic
             valueText={formatScoreChange(change.scoreChange)}
@@ -64,4 +65,6 @@ export function ScoreCard({evaluation, insights: {change, ranking, employeeAvera
 
 const styles = StyleSheet.create({
   details: {flex: 1},
+  // Three labels need the card's padding too on a narrow screen.
+  statistics: {marginHorizontal: -SPACING.md},
 });

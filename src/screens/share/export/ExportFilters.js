@@ -1,8 +1,8 @@
 import {compareNames} from '@facetwise/domain/names.js';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {ChipRow} from '../../../components/chips/ChipRow';
 import {FilterChip} from '../../../components/chips/FilterChip';
-import {Row} from '../../../components/layout/Row';
 import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {selectPeriodLabels} from '../../../redux/selectors/evaluationSelectors';
@@ -41,7 +41,7 @@ export function ExportFilters({filtering: {allEvaluations, filters, setFilter}})
   };
 
   return (
-    <Row gap="sm" isWrapping>
+    <ChipRow>
       {Object.entries(optionsByField).map(([field, options]) => (
         <CompactSelectChip
           key={field}
@@ -51,6 +51,6 @@ export function ExportFilters({filtering: {allEvaluations, filters, setFilter}})
           onChange={value => setFilter(field, value)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }

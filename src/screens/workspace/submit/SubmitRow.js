@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Avatar} from '../../../components/cards/Avatar';
 import {StatusChip} from '../../../components/chips/StatusChip';
 import {CheckboxRow} from '../../../components/inputs/CheckboxRow';
 import {ListRow} from '../../../components/lists/ListRow';
 import {AppText} from '../../../components/text/AppText';
+import {Caption} from '../../../components/text/Caption';
 import {joinDetails} from '../../../components/text/joinDetails';
 import {SubmitNotice} from '../../../components/workspace/SubmitNotice';
 import {SPACING} from '../../../constants/sizes';
@@ -22,12 +22,13 @@ export function SubmitRow({evaluation, sectionKey, selection}) {
   const position = useSelector(state => selectPosition(state, evaluation.positionId));
 
   const score = formatScore(evaluation.score);
-  const subtitle = joinDetails(position.title, evaluation.periodLabel, formatShortDate(evaluation.date));
+  const subtitle = joinDetails(evaluation.periodLabel, formatShortDate(evaluation.date));
   const rowProps = {
-    label: `${person.name}, ${score}, ${subtitle}`,
+    label: `${person.name}, ${score}, ${joinDetails(position.title, subtitle)}`,
     title: person.name,
     subtitle,
     trailing: <AppText variant="subtitle">{score}</AppText>,
+    children: <Caption numberOfLines={1}>{position.title}</Caption>,
   };
 
   if (sectionKey === 'ready') {
@@ -43,9 +44,7 @@ export function SubmitRow({evaluation, sectionKey, selection}) {
     <>
       <ListRow
         {...rowProps}
-        leading={<Avatar name={person.name} />}
         chip={sectionKey === 'pending' && <StatusChip status="pending" />}
-        isChipBelow
         hasChevron
         onPress={() => navigation.navigate(ROUTES.EVALUATION_RESULT, {evaluationId: evaluation.id})}
       />
