@@ -7,7 +7,7 @@ describeVariants(() => {
     await phone.capturePages('people', 'evaluator.people.progress.done');
     await phone.pressButtons('evaluator.personForm.team');
     await phone.captureState('team-filter');
-    await phone.pressControl('radio', /^Downtown/);
+    await phone.chooseOption(/^Downtown/);
     await phone.pressButtons('evaluator.people.progress.notStarted');
     await phone.captureState('people-filtered');
     await phone.fillSearch('Zacharias');
@@ -25,7 +25,7 @@ describeVariants(() => {
     await phone.fillField('common.name', existingName);
     await phone.pressButtons('evaluator.personForm.position');
     await phone.captureState('position-dropdown');
-    await phone.pressControl('radio', /^Sales Associate/);
+    await phone.chooseOption(/^Sales Associate/);
     await phone.pressButtons('common.save');
     await phone.captureState('namesake', 'evaluator.personForm.namesakeTitle');
   });

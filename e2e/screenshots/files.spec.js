@@ -8,7 +8,7 @@ function createJsonFile(name, content) {
 
 /** Returns a backup with another author, other ids for the same people, and profiles without their last facet. */
 function createColleagueBackup(backupText) {
-  const backup = JSON.parse(backupText.replaceAll('"sample-', '"colleague-').replaceAll('Marta', 'Helena'));
+  const backup = JSON.parse(backupText.replaceAll('"sample-', '"colleague-').replaceAll('Marta', 'Clara'));
   const positions = backup.positions.map(position => ({...position, profile: position.profile.slice(0, -1)}));
   return {...backup, positions};
 }

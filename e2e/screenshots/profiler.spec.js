@@ -23,7 +23,7 @@ describeVariants(() => {
     await phone.closeSheet('profiler.deletion.reassign');
     await phone.captureState('reassign', 'profiler.reassign.hint');
     await phone.pressButtons('profiler.reassign.target');
-    await phone.pressControl('radio', /^Store Manager/);
+    await phone.chooseOption(/^Store Manager/);
     await phone.pressButtons('profiler.reassign.move');
     await phone.captureState('reassign-done', 'profiler.reassign.doneTitle');
     await phone.pressButtons('profiler.reassign.deletePosition');

@@ -22,7 +22,8 @@ test('the strip of five screens', async ({launchApp, launchAppAs, page}) => {
 
   const compilerPhone = await launchAppAs('compiler');
   await compilerPhone.pressButtons('report.title');
-  await compilerPhone.waitForText('report.overview.byPosition');
+  await compilerPhone.pressButtons('evaluator.personForm.position');
+  await compilerPhone.chooseOption(/^Sales Associate/);
   screenshots.push(await compilerPhone.takeScreenshot());
 
   await page.setContent(renderStripPage({screenshots, imageWidth: phone.page.viewportSize().width}));

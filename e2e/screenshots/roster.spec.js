@@ -31,7 +31,7 @@ describeVariants(() => {
     await phone.pressButtons('common.continue');
     await phone.captureState('position-missing', 'roster.hints.choosePosition');
     await phone.pressButtons('roster.options.defaultPosition');
-    await phone.pressControl('radio', /^Cashier/);
+    await phone.chooseOption(/^Cashier/);
     await phone.pressButtons('roster.importPeople');
     await phone.captureState('imported', 'files.success.importTitle');
   });

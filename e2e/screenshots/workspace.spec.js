@@ -49,7 +49,7 @@ describeVariants(() => {
     await phone.pressButtons('account.members.title');
     await phone.captureState('only-member', 'account.members.count');
     await phone.pressButtons('common.back', 'account.switch.title');
-    await phone.captureState('chooser', 'account.chooser.memberships');
+    await phone.captureState('chooser', 'account.chooser.current');
     await phone.pressButtons(/^Northside Stores/);
     await phone.captureState('switch');
   });

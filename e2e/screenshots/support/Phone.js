@@ -53,10 +53,18 @@ class Phone {
     return this.page.getByRole('button', {name}).and(menuButtons).first().click();
   }
 
-  /** Closes the open sheet, and waits until its buttons are gone. */
-  async closeSheet(text = 'common.close') {
-    await this.pressButtons(text);
-    await this.page.locator('[aria-modal]').waitFor({state: 'detached'});
+  async closeSheet(buttonText = 'common.close') {
+    await this.pressButtons(buttonText);
+    await this.waitForModalRemoval();
+  }
+
+  async chooseOption(text) {
+    await this.pressControl('radio', text);
+    await this.waitForModalRemoval();
+  }
+
+  waitForModalRemoval() {
+    return this.page.locator('[aria-modal]').waitFor({state: 'detached'});
   }
 
   goBack() {
