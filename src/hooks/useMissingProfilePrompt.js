@@ -15,9 +15,9 @@ export function useMissingProfilePrompt() {
   }
   const [{id: positionId, title}] = positions;
   return {
-    message: t('profiler.missingProfile.message', {count: positions.length}),
+    message: t('profiler.missingProfile', {count: positions.length, title}),
     action: {
-      label: t('profiler.missingProfile.action', {title}),
+      label: t('evaluator.rating.openProfile'),
       onPress: () => navigation.navigate(ROUTES.POSITION_PROFILE, {positionId}),
     },
   };

@@ -25,6 +25,11 @@ export const selectPersonCount = createSelector(
   peopleById => getLiveRecords(peopleById).length,
 );
 
+export const selectPersonKinds = createSelector(
+  [selectPeople],
+  people => new Set(people.map(person => person.kind)),
+);
+
 const selectPeopleByPositionId = createSelector([selectPeople], people =>
   groupBy(people, person => person.positionId),
 );

@@ -8,7 +8,8 @@ import {ROUTES} from '../../../navigation/routeNames';
 import {selectWorkspace} from '../../../redux/selectors/connectionSelectors';
 import {selectProfiledPositions} from '../../../redux/selectors/positionSelectors';
 
-export function NoPeopleState() {
+/** `kind` is that of the selected tab, or null for all people. */
+export function NoPeopleState({kind}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const hasProfile = useSelector(selectProfiledPositions).length > 0;
@@ -22,7 +23,10 @@ export function NoPeopleState() {
   const nextStep = hasProfile
     ? {
         message: t('evaluator.people.emptyMessage'),
-        action: {label: t('evaluator.people.add'), onPress: () => navigation.navigate(ROUTES.PERSON_FORM)},
+        action: {
+          label: t('evaluator.people.add'),
+          onPress: () => navigation.navigate(ROUTES.PERSON_FORM, {kind}),
+        },
       }
     : {
         message: t('evaluator.people.noProfileMessage'),
@@ -31,7 +35,7 @@ export function NoPeopleState() {
   return (
     <EmptyState
       illustration="people"
-      title={t('evaluator.people.emptyTitle')}
+      title={t(kind ? `evaluator.people.emptyKindTitle.${kind}` : 'evaluator.people.emptyTitle')}
       secondaryAction={workspace?.role === 'evaluator' ? pullAction : importAction}
       {...nextStep}
     />

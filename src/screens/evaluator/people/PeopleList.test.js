@@ -1,5 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
-import {buildStaffRecords} from '../../../testing/buildStaffRecords';
+import {buildPersonRecords, buildStaffRecords} from '../../../testing/buildStaffRecords';
 import {listLabels} from '../../../testing/listLabels';
 import {relaunchApp, renderApp} from '../../../testing/renderApp';
 import {openRating} from '../../../testing/screenPaths';
@@ -53,6 +53,15 @@ it('filters by kind', async () => {
   await openPeopleList();
   await pressTab('Employees');
   expect(listNames()).toEqual(['Ana', 'Ben']);
+});
+
+it('offers to add the first candidate on an empty Candidates tab', async () => {
+  await renderApp(buildPersonRecords());
+  await pressTab('Evaluator');
+  await pressTab('Candidates');
+  expect(screen.getByText('No candidates yet')).toBeOnTheScreen();
+  await pressButton('Add person');
+  expect(screen.getByLabelText('Kind: Candidate')).toBeOnTheScreen();
 });
 
 it('filters by each progress count of the chosen period', async () => {
