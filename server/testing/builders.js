@@ -39,7 +39,7 @@ export function buildStandards(overrides) {
 }
 
 export function buildSubmission(overrides) {
-  const {status, evaluatorName, ...evaluation} = buildEvaluation();
+  const {status, evaluatorName, updatedAt, ...evaluation} = buildEvaluation();
   return {...evaluation, personName: 'Ana Ribeiro', positionTitle: 'Barista', ...overrides};
 }
 
