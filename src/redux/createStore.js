@@ -29,6 +29,8 @@ export function createStore({platform, preloadedState, unreadableKeys = new Set(
   const store = configureStore({
     reducer: reduceStateWithQueries,
     preloadedState,
+    // React batches renders itself, so query results need not wait for an animation frame.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({autoBatch: false}),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: {platform, apiClient, syncScheduler, waitForStorage, retryWrite}},

@@ -7,6 +7,9 @@ const ASYNC_QUERY_TIMEOUT_MS = 15_000;
 
 configure({asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS});
 
+// React's development build captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 8;
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -33,7 +33,7 @@ function SummaryReport() {
   if (progress) {
     return (
       <Screen title={t('report.title')} subtitle={workspace.name}>
-        <TaskProgress title={t('report.export.preparing')} progress={progress} />
+        <TaskProgress title={t('files.progress.preparing')} progress={progress} />
       </Screen>
     );
   }

@@ -24,7 +24,7 @@ export function WorkspaceChooserScreen({navigation}) {
   const openSheet = useOpenSheet();
   const openAboveTabs = useOpenAboveTabs();
   const {runRequest} = useRequest();
-  const query = useGetWorkspacesQuery();
+  const query = useGetWorkspacesQuery(undefined, {refetchOnMountOrArgChange: true});
   const workspaces = getQueryData(query);
   const currentWorkspace = useSelector(selectWorkspace);
   const disconnectWarning = useDisconnectWarning();

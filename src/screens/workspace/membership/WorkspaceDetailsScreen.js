@@ -28,7 +28,7 @@ function WorkspaceDetails() {
   const request = useRequest();
   const actions = useWorkspaceActions(workspace, request.runRequest);
   // Another compiler may have replaced the code. Offline, the stored one is shown.
-  useGetWorkspacesQuery();
+  useGetWorkspacesQuery(undefined, {refetchOnMountOrArgChange: true});
 
   function getRowTexts(textKey) {
     return {title: t(`account.${textKey}.title`), subtitle: t(`account.${textKey}.detail`)};
