@@ -32,7 +32,7 @@ for (const platformName of ['android', 'ios']) {
       runReactNative('codegen', {platform: platformName, outputPath});
     });
 
-    test(`autolinking lists all ${nativeManifests.length} native dependencies`, () => {
+    it(`autolinking lists all ${nativeManifests.length} native dependencies`, () => {
       const linkedDependencies = autolinkedDependencies.filter(({platforms}) => platforms[platformName]);
 
       assert.deepEqual(
@@ -41,7 +41,7 @@ for (const platformName of ['android', 'ios']) {
       );
     });
 
-    test('codegen has output for each library that has a specification', () => {
+    it('codegen has output for each library that has a specification', () => {
       for (const {name, codegenConfig} of nativeManifests.filter(manifest => manifest.codegenConfig)) {
         // Modules get a header named after the specification, and components a directory.
         const outputName =
@@ -51,7 +51,7 @@ for (const platformName of ['android', 'ios']) {
     });
 
     if (platformName === 'ios') {
-      test('codegen omits the module provider of the date picker, which would stop the launch', () => {
+      it('codegen omits the module provider of the date picker, which would stop the launch', () => {
         const source = fs.readFileSync(findGeneratedFile('ios', 'RCTModuleProviders.mm'), 'utf8');
 
         assert.doesNotMatch(source, /RNDatePickerManager/);
@@ -65,13 +65,13 @@ describe('Xcode project', () => {
   const infoText = fs.readFileSync('ios/Facetwise/Info.plist', 'utf8');
 
   for (const fileName of fs.readdirSync('assets/fonts').filter(name => name.endsWith('.ttf'))) {
-    test(`links the font ${fileName}`, () => {
+    it(`links the font ${fileName}`, () => {
       assert.ok(projectText.includes(`${fileName} in Resources`), 'missing from Copy Bundle Resources');
       assert.ok(infoText.includes(`<string>${fileName}</string>`), 'missing from UIAppFonts');
     });
   }
 
-  test('has the version of package.json in every configuration', () => {
+  it('has the version of package.json in every configuration', () => {
     const versionSettings = new Set(projectText.match(/MARKETING_VERSION = [^;]+/g));
 
     assert.deepEqual([...versionSettings], [`MARKETING_VERSION = ${version}`]);

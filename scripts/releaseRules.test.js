@@ -9,7 +9,7 @@ describe('findSettingProblems', () => {
     websiteUrl: 'https://facetwise.internal',
   };
 
-  test('accepts https URLs and an email address on a host that is not a placeholder', () => {
+  it('accepts https URLs and an email address on a host that is not a placeholder', () => {
     assert.deepEqual(findSettingProblems(validSettings), []);
   });
 
@@ -22,20 +22,20 @@ describe('findSettingProblems', () => {
     ['supportEmail', 'support@facetwise.example', /^supportEmail must not use a placeholder/],
     ['supportEmail', 'support', /^supportEmail must be an email address/],
   ]) {
-    test(`refuses ${name} ${value}`, () => {
+    it(`refuses ${name} ${value}`, () => {
       assert.match(findSettingProblems({...validSettings, [name]: value}).join(), expectedMessage);
     });
   }
 });
 
 describe('findDevelopmentModules', () => {
-  test('finds modules of dev/, benchmarks/ and any testing/ directory', () => {
+  it('finds modules of dev/, benchmarks/ and any testing/ directory', () => {
     const modulePaths = ['dev/api/testLogins.js', 'benchmarks/main.js', 'domain/testing/builders.js'];
 
     assert.deepEqual(findDevelopmentModules(modulePaths), modulePaths);
   });
 
-  test('accepts app modules and library modules', () => {
+  it('accepts app modules and library modules', () => {
     assert.deepEqual(findDevelopmentModules(['src/App.js', 'node_modules/library/testing/index.js']), []);
   });
 });

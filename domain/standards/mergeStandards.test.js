@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {describe, test} from 'node:test';
+import {describe, it} from 'node:test';
 import {buildEvaluation, buildFacet, buildPerson, buildPosition} from '../testing/builders.js';
 import {hasReportableChanges, mergeStandards} from './mergeStandards.js';
 import {createItem, mapCollections} from './standardItems.js';
@@ -23,14 +23,14 @@ function mergeRecords(phoneRecords, pulledRecords, language = 'en') {
 }
 
 describe('arrival', () => {
-  test('a new item becomes a standard and is counted', () => {
+  it('a new item becomes a standard and is counted', () => {
     const {positions, changes} = mergeRecords({}, {positions: [buildPosition()]});
 
     assert.equal(positions['position-1'].origin, 'standard');
     assert.equal(changes.positions.addedCount, 1);
   });
 
-  test('a local record with the same id becomes the standard', () => {
+  it('a local record with the same id becomes the standard', () => {
     const {positions} = mergeRecords(
       {positions: [buildPosition({title: 'Baker'})]},
       {positions: [buildPosition()]},
@@ -42,7 +42,7 @@ describe('arrival', () => {
     );
   });
 
-  test('a deleted person with the same id becomes the standard', () => {
+  it('a deleted person with the same id becomes the standard', () => {
     const {people} = mergeRecords(
       {people: [{id: 'person-1', deleted: true}]},
       {positions: [buildPosition()], people: [buildPerson()]},
@@ -51,7 +51,7 @@ describe('arrival', () => {
     assert.deepEqual(people['person-1'], buildPerson(STANDARD));
   });
 
-  test('an updated facet stays hidden', () => {
+  it('an updated facet stays hidden', () => {
     const {facets} = mergeRecords(
       {facets: [buildFacet({...STANDARD, hidden: true})]},
       {facets: [buildFacet({name: 'Hygiene'})]},
@@ -60,7 +60,7 @@ describe('arrival', () => {
     assert.deepEqual(facets['facet-1'], buildFacet({...STANDARD, name: 'Hygiene', hidden: true}));
   });
 
-  test('an unchanged item changes no collection and reports nothing', () => {
+  it('an unchanged item changes no collection and reports nothing', () => {
     const {positions, changes, records} = mergeRecords(
       {positions: [buildPosition(STANDARD)]},
       {positions: [buildPosition()]},
@@ -81,33 +81,33 @@ describe('name collisions', () => {
     return positions['position-1'].title;
   }
 
-  test('a local position gets the suffix "(local)", ignoring case', () => {
+  it('a local position gets the suffix "(local)", ignoring case', () => {
     assert.equal(getRenamedTitle([buildPosition()], 'BARISTA'), 'Barista (local)');
   });
 
-  test('the suffix is numbered when it is in use', () => {
+  it('the suffix is numbered when it is in use', () => {
     const localPositions = [buildPosition(), buildPosition({id: 'position-2', title: 'Barista (local)'})];
 
     assert.equal(getRenamedTitle(localPositions, 'Barista'), 'Barista (local 2)');
   });
 
-  test('a long title is shortened to fit the suffix', () => {
+  it('a long title is shortened to fit the suffix', () => {
     const title = 'x'.repeat(60);
 
     assert.equal(getRenamedTitle([buildPosition({title})], title), `${'x'.repeat(52)} (local)`);
   });
 
-  test('a seeded position collides under its translated title', () => {
+  it('a seeded position collides under its translated title', () => {
     const driver = buildPosition({title: 'Driver', seeded: true, seedKey: 'driver'});
 
     assert.equal(getRenamedTitle([driver], 'Motorista', 'pt'), 'Motorista (local)');
   });
 
-  test("a compiler's unpublished title yields to a published one", () => {
+  it("a compiler's unpublished title yields to a published one", () => {
     assert.equal(getRenamedTitle([buildPosition(CHANGED_STANDARD)], 'Barista'), 'Barista (local)');
   });
 
-  test('a local custom facet is renamed and reported', () => {
+  it('a local custom facet is renamed and reported', () => {
     const {facets, changes} = mergeRecords(
       {facets: [buildFacet()]},
       {facets: [buildFacet({id: 'standard-1'})]},
@@ -117,7 +117,7 @@ describe('name collisions', () => {
     assert.deepEqual(changes.facets.renamedIds, ['facet-1']);
   });
 
-  test('a person is never renamed', () => {
+  it('a person is never renamed', () => {
     const {people} = mergeRecords(
       {positions: [buildPosition(STANDARD)], people: [buildPerson()]},
       {people: [buildPerson({id: 'standard-1'})]},
@@ -135,14 +135,14 @@ describe('withdrawal', () => {
   };
   const withdrawals = mapCollections(name => standards[name].map(record => ({...record, deleted: true})));
 
-  test("unused standards are deleted, and a person's name is erased", () => {
+  it("unused standards are deleted, and a person's name is erased", () => {
     const {facets, positions, people} = mergeRecords(standards, withdrawals);
 
     assert.deepEqual([facets['facet-1'].deleted, positions['position-1'].deleted], [true, true]);
     assert.deepEqual(people['person-1'], {id: 'person-1', deleted: true});
   });
 
-  test('an evaluation keeps its person, position and facet as local records', () => {
+  it('an evaluation keeps its person, position and facet as local records', () => {
     const {facets, positions, people} = mergeRecords(
       {...standards, evaluations: [buildEvaluation()]},
       withdrawals,
@@ -154,7 +154,7 @@ describe('withdrawal', () => {
     );
   });
 
-  test('a record that is already local is left alone', () => {
+  it('a record that is already local is left alone', () => {
     const {positions} = mergeRecords({positions: [buildPosition()]}, withdrawals);
 
     assert.deepEqual(positions['position-1'], buildPosition());
@@ -162,7 +162,7 @@ describe('withdrawal', () => {
 });
 
 describe('unpublished changes', () => {
-  test('a change is kept, and reported if the item also changed in the workspace', () => {
+  it('a change is kept, and reported if the item also changed in the workspace', () => {
     const changedPosition = buildPosition({...CHANGED_STANDARD, title: 'Baker'});
 
     const {positions, changes} = mergeRecords({positions: [changedPosition]}, {positions: [buildPosition()]});
@@ -171,7 +171,7 @@ describe('unpublished changes', () => {
     assert.deepEqual(changes.positions.conflictIds, ['position-1']);
   });
 
-  test('a change that the server already has loses its flag', () => {
+  it('a change that the server already has loses its flag', () => {
     const {positions} = mergeRecords(
       {positions: [buildPosition(CHANGED_STANDARD)]},
       {positions: [buildPosition()]},
@@ -180,7 +180,7 @@ describe('unpublished changes', () => {
     assert.deepEqual(positions['position-1'], buildPosition(STANDARD));
   });
 
-  test('a restored position takes its title back from a local one', () => {
+  it('a restored position takes its title back from a local one', () => {
     const {positions} = mergeRecords(
       {positions: [buildPosition({id: 'position-2'}), buildPosition({...CHANGED_STANDARD, deleted: true})]},
       {people: [buildPerson()]},
@@ -192,7 +192,7 @@ describe('unpublished changes', () => {
     );
   });
 
-  test('a deleted position is restored when a pulled person is assigned to it', () => {
+  it('a deleted position is restored when a pulled person is assigned to it', () => {
     const {positions, changes} = mergeRecords(
       {positions: [buildPosition({...CHANGED_STANDARD, deleted: true})]},
       {people: [buildPerson()]},

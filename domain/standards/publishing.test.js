@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {test} from 'node:test';
+import {it} from 'node:test';
 import {buildFacet, buildPerson, buildPosition} from '../testing/builders.js';
 import {createPublishItems, createWithdrawalItems, markItemsPublished} from './publishing.js';
 import {mapCollections} from './standardItems.js';
@@ -11,7 +11,7 @@ function getItemIds(items) {
   return mapCollections(name => items[name].map(({id}) => id));
 }
 
-test('a person brings their position, and the position its custom facets', () => {
+it('a person brings their position, and the position its custom facets', () => {
   const profile = [
     {facetId: 'teamwork', weight: 8},
     {facetId: 'facet-1', weight: 2},
@@ -29,7 +29,7 @@ test('a person brings their position, and the position its custom facets', () =>
   });
 });
 
-test('changed standards are sent without being chosen, and unchanged ones are not sent', () => {
+it('changed standards are sent without being chosen, and unchanged ones are not sent', () => {
   const records = buildRecords({
     positions: [buildPosition(STANDARD), buildPosition({...CHANGED_STANDARD, id: 'position-2'})],
   });
@@ -39,13 +39,13 @@ test('changed standards are sent without being chosen, and unchanged ones are no
   assert.deepEqual(getItemIds(items).positions, ['position-2']);
 });
 
-test('a deleted standard person is sent as a tombstone', () => {
+it('a deleted standard person is sent as a tombstone', () => {
   const records = buildRecords({people: [{id: 'person-1', deleted: true, hasUnpublishedChanges: true}]});
 
   assert.deepEqual(createPublishItems(records, PERSON_SELECTION).people, [{id: 'person-1', deleted: true}]);
 });
 
-test('a position is withdrawn with its standard people only', () => {
+it('a position is withdrawn with its standard people only', () => {
   const records = buildRecords({
     positions: [buildPosition(STANDARD)],
     people: [buildPerson(STANDARD), buildPerson({id: 'person-2'})],
@@ -61,7 +61,7 @@ const PUBLISHED_ITEMS = createPublishItems(
   PERSON_SELECTION,
 );
 
-test('a record that was edited during the request is flagged', () => {
+it('a record that was edited during the request is flagged', () => {
   const records = buildRecords({positions: [buildPosition({title: 'Baker'})], people: [buildPerson()]});
 
   const {positions, people} = markItemsPublished(records, PUBLISHED_ITEMS);
@@ -70,7 +70,7 @@ test('a record that was edited during the request is flagged', () => {
   assert.deepEqual(people['person-1'], buildPerson(STANDARD));
 });
 
-test('a person who was deleted during the request becomes an unpublished withdrawal', () => {
+it('a person who was deleted during the request becomes an unpublished withdrawal', () => {
   const records = buildRecords({positions: [buildPosition()], people: [{id: 'person-1', deleted: true}]});
 
   const {people} = markItemsPublished(records, PUBLISHED_ITEMS);
@@ -78,7 +78,7 @@ test('a person who was deleted during the request becomes an unpublished withdra
   assert.deepEqual(people['person-1'], {id: 'person-1', deleted: true, hasUnpublishedChanges: true});
 });
 
-test('a seeded position takes the title under which it was published', () => {
+it('a seeded position takes the title under which it was published', () => {
   const records = buildRecords({
     positions: [buildPosition({title: 'Cook', seeded: true})],
     people: [buildPerson()],

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {test} from 'node:test';
+import {it} from 'node:test';
 import {buildDraft, buildEvaluation, buildPerson, buildPosition} from '../testing/builders.js';
 import {adoptSubmission, countProgress, hasSameContent} from './submissions.js';
 import {buildRecords} from './testing/buildRecords.js';
@@ -10,17 +10,17 @@ const RECORDS = buildRecords({
   evaluations: [buildEvaluation()],
 });
 
-test('the order of ratings is not a difference', () => {
+it('the order of ratings is not a difference', () => {
   const submission = buildEvaluation({ratings: buildEvaluation().ratings.reverse()});
 
   assert.equal(hasSameContent(buildEvaluation(), submission), true);
 });
 
-test('a comment is a difference even when the score is equal', () => {
+it('a comment is a difference even when the score is equal', () => {
   assert.equal(hasSameContent(buildEvaluation(), buildEvaluation({comment: 'Ready for more'})), false);
 });
 
-test('adoption keeps the person and position when the phone lacks those of the submission', () => {
+it('adoption keeps the person and position when the phone lacks those of the submission', () => {
   const {evaluation} = adoptSubmission(
     RECORDS,
     buildEvaluation({personId: 'person-2', positionId: 'position-2'}),
@@ -29,7 +29,7 @@ test('adoption keeps the person and position when the phone lacks those of the s
   assert.deepEqual([evaluation.personId, evaluation.positionId], ['person-1', 'position-1']);
 });
 
-test('adoption supplies a deleted record for a facet that the phone lacks', () => {
+it('adoption supplies a deleted record for a facet that the phone lacks', () => {
   const submission = buildEvaluation({
     profileSnapshot: [{facetId: 'facet-9', facetName: 'Speed', weight: 1}],
     ratings: [{facetId: 'facet-9', value: 50, note: ''}],
@@ -43,7 +43,7 @@ test('adoption supplies a deleted record for a facet that the phone lacks', () =
   );
 });
 
-test('progress is counted by period and kind', () => {
+it('progress is counted by period and kind', () => {
   const evaluations = [buildDraft(), buildEvaluation(), buildEvaluation({personKind: 'candidate'})];
 
   assert.deepEqual(countProgress(evaluations), [
@@ -52,7 +52,7 @@ test('progress is counted by period and kind', () => {
   ]);
 });
 
-test('progress omits submitted and imported evaluations', () => {
+it('progress omits submitted and imported evaluations', () => {
   assert.deepEqual(
     countProgress([buildEvaluation({status: 'submitted'}), buildEvaluation({evaluatorName: 'Grace Kim'})]),
     [],

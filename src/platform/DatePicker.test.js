@@ -7,14 +7,14 @@ function renderNativeProps(props) {
   return screen.getByLabelText('Date').props;
 }
 
-test('shows a date without a time', () => {
+it('shows a date without a time', () => {
   expect(renderNativeProps().mode).toBe('date');
 });
 
-test("follows the app's language", () => {
+it("follows the app's language", () => {
   expect(renderNativeProps({language: 'pt'}).locale).toBe('pt');
 });
 
-test("follows the app's dark theme on a phone in light mode", () => {
+it("follows the app's dark theme on a phone in light mode", () => {
   expect(renderNativeProps({isDark: true}).theme).toBe('dark');
 });

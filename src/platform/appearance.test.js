@@ -1,7 +1,7 @@
 import {Appearance} from 'react-native';
 import {appearance} from './appearance';
 
-test.each([
+it.each([
   ['system', 'unspecified'],
   ['light', 'light'],
   ['dark', 'dark'],

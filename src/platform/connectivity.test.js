@@ -11,31 +11,31 @@ function collectReportedValues(networkStates) {
   return reportedValues;
 }
 
-test('turns off the reachability probe', () => {
+it('turns off the reachability probe', () => {
   createConnectivity();
 
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
-test('reports losing and regaining the connection', () => {
+it('reports losing and regaining the connection', () => {
   expect(collectReportedValues([{isConnected: false}, {isConnected: true}])).toEqual([false, true]);
 });
 
-test('reports an unknown state as online', () => {
+it('reports an unknown state as online', () => {
   expect(collectReportedValues([{isConnected: null}])).toEqual([true]);
 });
 
-test('ignores isInternetReachable, which is always false on iOS without the probe', () => {
+it('ignores isInternetReachable, which is always false on iOS without the probe', () => {
   expect(collectReportedValues([{isConnected: true, isInternetReachable: false}])).toEqual([true]);
 });
 
-test('does not report a change of network type', () => {
+it('does not report a change of network type', () => {
   const networkStates = ['wifi', 'cellular'].map(type => ({type, isConnected: true}));
 
   expect(collectReportedValues(networkStates)).toEqual([true]);
 });
 
-test('returns the unsubscribe function of NetInfo', () => {
+it('returns the unsubscribe function of NetInfo', () => {
   const removeListener = jest.fn();
   NetInfo.addEventListener.mockReturnValueOnce(removeListener);
 

@@ -21,17 +21,17 @@ jest.mock('react-native-localize', () => ({
   getNumberFormatSettings: () => ({decimalSeparator: ',', groupingSeparator: '.'}),
 }));
 
-test('has the same members as the fake platform', () => {
+it('has the same members as the fake platform', () => {
   expect(Object.keys(createNativePlatform())).toEqual(Object.keys(createFakePlatform()));
 });
 
-test('opens the database that holds the records of earlier versions', () => {
+it('opens the database that holds the records of earlier versions', () => {
   createNativePlatform();
 
   expect(createAsyncStorage).toHaveBeenCalledWith('facetwise');
 });
 
-test('describes the app version and the device', () => {
+it('describes the app version and the device', () => {
   expect(createNativePlatform().deviceInfo).toEqual({
     appVersion: '1.4.0',
     buildNumber: '7',
@@ -41,10 +41,10 @@ test('describes the app version and the device', () => {
   });
 });
 
-test("lists the phone's languages in order of preference", () => {
+it("lists the phone's languages in order of preference", () => {
   expect(createNativePlatform().locale.getLanguageTags()).toEqual(['pt-BR', 'en-US']);
 });
 
-test("reads the decimal separator of the phone's region", () => {
+it("reads the decimal separator of the phone's region", () => {
   expect(createNativePlatform().locale.getDecimalSeparator()).toBe(',');
 });

@@ -30,58 +30,58 @@ beforeEach(() => {
   RNFS.bytesByPath.clear();
 });
 
-test('returns the name and the bytes of the picked file', async () => {
+it('returns the name and the bytes of the picked file', async () => {
   setPickedFile({content: 'abc'});
 
   expect(await pickFile()).toEqual({name: 'Equipe #2.csv', byteCount: 3, bytes: Uint8Array.of(97, 98, 99)});
 });
 
-test('returns null when the user cancels', async () => {
+it('returns null when the user cancels', async () => {
   pick.mockRejectedValue(Object.assign(new Error('cancelled'), {code: 'OPERATION_CANCELED'}));
 
   expect(await pickFile()).toBeNull();
 });
 
-test('rejects when the picker fails', async () => {
+it('rejects when the picker fails', async () => {
   pick.mockRejectedValue(Object.assign(new Error('no presenter'), {code: 'NULL_PRESENTER'}));
 
   await expect(pickFile()).rejects.toThrow('no presenter');
 });
 
-test('rejects when keepLocalCopy resolves with an error status', async () => {
+it('rejects when keepLocalCopy resolves with an error status', async () => {
   setPickedFile({content: 'abc'});
   keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'disk full'}]);
 
   await expect(pickFile()).rejects.toThrow('disk full');
 });
 
-test('reads a file of exactly maxByteCount', async () => {
+it('reads a file of exactly maxByteCount', async () => {
   setPickedFile({content: 'x'.repeat(MAX_BYTE_COUNT)});
 
   expect((await pickFile()).bytes).toHaveLength(MAX_BYTE_COUNT);
 });
 
-test('does not copy a file whose reported size is over maxByteCount', async () => {
+it('does not copy a file whose reported size is over maxByteCount', async () => {
   setPickedFile({content: 'x'.repeat(MAX_BYTE_COUNT + 1)});
 
   expect(await pickFile()).toMatchObject({byteCount: MAX_BYTE_COUNT + 1, bytes: null});
   expect(keepLocalCopy).not.toHaveBeenCalled();
 });
 
-test('applies maxByteCount when the provider reports no size', async () => {
+it('applies maxByteCount when the provider reports no size', async () => {
   setPickedFile({content: 'x'.repeat(MAX_BYTE_COUNT + 1), reportedByteCount: null});
 
   expect(await pickFile()).toMatchObject({byteCount: MAX_BYTE_COUNT + 1, bytes: null});
 });
 
-test('returns zero bytes for an empty file, which Android cannot copy', async () => {
+it('returns zero bytes for an empty file, which Android cannot copy', async () => {
   setPickedFile({content: ''});
   keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'No data was copied'}]);
 
   expect((await pickFile()).bytes).toHaveLength(0);
 });
 
-test('deletes the copy after reading it', async () => {
+it('deletes the copy after reading it', async () => {
   setPickedFile({content: 'abc'});
 
   await pickFile();
@@ -89,7 +89,7 @@ test('deletes the copy after reading it', async () => {
   expect(RNFS.bytesByPath.size).toBe(0);
 });
 
-test('deletes the copy after a failed read', async () => {
+it('deletes the copy after a failed read', async () => {
   setPickedFile({content: 'abc'});
   RNFS.read.mockRejectedValueOnce(new Error('read failed'));
 

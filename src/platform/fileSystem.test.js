@@ -11,25 +11,25 @@ beforeEach(() => {
 });
 
 describe('writeTextFile', () => {
-  test('writes the text chunks in order as UTF-8, byte order mark included', async () => {
+  it('writes the text chunks in order as UTF-8, byte order mark included', async () => {
     await writeTextFile(PATH, ['\uFEFFname\n', 'João\n']);
 
     expect(RNFS.bytesByPath.get(PATH)).toEqual(Buffer.from('\uFEFFname\nJoão\n'));
   });
 
-  test('splits a large text over several native calls', async () => {
+  it('splits a large text over several native calls', async () => {
     await writeTextFile(PATH, ['x'.repeat(2 * CHUNK_BYTE_COUNT + 1)]);
 
     expect(RNFS.appendFile).toHaveBeenCalledTimes(3);
   });
 
-  test('preserves a character that spans a chunk boundary', async () => {
+  it('preserves a character that spans a chunk boundary', async () => {
     await writeTextFile(PATH, [`${'x'.repeat(CHUNK_BYTE_COUNT - 1)}😀`]);
 
     expect(RNFS.bytesByPath.get(PATH).toString('utf8', CHUNK_BYTE_COUNT - 2)).toBe('x😀');
   });
 
-  test('writes a lone surrogate as the replacement character', async () => {
+  it('writes a lone surrogate as the replacement character', async () => {
     await writeTextFile(PATH, ['truncated \uD83D']);
 
     expect(RNFS.bytesByPath.get(PATH).toString()).toBe('truncated \uFFFD');
@@ -39,13 +39,13 @@ describe('writeTextFile', () => {
 describe('readFileBytes', () => {
   const largeContent = Buffer.alloc(2 * CHUNK_BYTE_COUNT + 5, Buffer.from([0, 255, 128, 7, 233]));
 
-  test('returns every byte of a file of several chunks', async () => {
+  it('returns every byte of a file of several chunks', async () => {
     RNFS.bytesByPath.set(PATH, largeContent);
 
     expect(largeContent.equals(await readFileBytes(PATH, largeContent.length))).toBe(true);
   });
 
-  test('requests at most one chunk per native call', async () => {
+  it('requests at most one chunk per native call', async () => {
     RNFS.bytesByPath.set(PATH, largeContent);
 
     await readFileBytes(PATH, largeContent.length);
@@ -53,7 +53,7 @@ describe('readFileBytes', () => {
     expect(RNFS.read.mock.calls.map(([, length]) => length)).toEqual([CHUNK_BYTE_COUNT, CHUNK_BYTE_COUNT, 5]);
   });
 
-  test('rejects when the file is shorter than byteCount', async () => {
+  it('rejects when the file is shorter than byteCount', async () => {
     RNFS.bytesByPath.set(PATH, Buffer.from('abc'));
 
     await expect(readFileBytes(PATH, 10)).rejects.toThrow('ended at offset 3');

@@ -3,7 +3,7 @@ import {links} from './links';
 
 const MAIL_URL = 'mailto:support@facetwise.example';
 
-test('opens a URL for which canOpenURL is false', async () => {
+it('opens a URL for which canOpenURL is false', async () => {
   Linking.canOpenURL.mockResolvedValue(false);
 
   await links.openUrl(MAIL_URL);
@@ -11,7 +11,7 @@ test('opens a URL for which canOpenURL is false', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(MAIL_URL);
 });
 
-test('rejects when no app opens the URL', async () => {
+it('rejects when no app opens the URL', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
 
   await expect(links.openUrl(MAIL_URL)).rejects.toThrow('No Activity found');

@@ -47,7 +47,7 @@ beforeEach(() => {
 });
 
 describe('shareFiles', () => {
-  test('opens the share sheet with a cache file URL, the type and the subject', async () => {
+  it('opens the share sheet with a cache file URL, the type and the subject', async () => {
     await shareFile();
 
     expect(getShareOptions()).toMatchObject({
@@ -57,49 +57,49 @@ describe('shareFiles', () => {
     });
   });
 
-  test('attaches the content of every file', async () => {
+  it('attaches the content of every file', async () => {
     await sharing.shareFiles({files: [buildFile(), buildFile({name: 'profiles.csv', textChunks: ['c']})]});
 
     expect(getShareOptions().urls.map(readText)).toEqual(['a,b', 'c']);
   });
 
-  test('percent-encodes spaces and accents in the URL', async () => {
+  it('percent-encodes spaces and accents in the URL', async () => {
     await shareFile({name: 'João Q4.csv'});
 
     expect(getShareOptions().url).toMatch(/\/Jo%C3%A3o%20Q4\.csv$/);
   });
 
-  test('replaces reserved characters in the file name', async () => {
+  it('replaces reserved characters in the file name', async () => {
     await shareFile({name: 'Q1/Q2#50%?.csv'});
 
     expect(getShareOptions().url).toMatch(/\/Q1-Q2-50--\.csv$/);
   });
 
-  test('keeps an earlier file of the same name', async () => {
+  it('keeps an earlier file of the same name', async () => {
     await shareFile({textChunks: ['first']});
     await shareFile({textChunks: ['second']});
 
     expect(readText(getShareOptions().url)).toBe('first');
   });
 
-  test('reports a chosen target as not cancelled', async () => {
+  it('reports a chosen target as not cancelled', async () => {
     expect(await shareFile()).toEqual({isCancelled: false});
   });
 
-  test('reports a cancellation without rejecting', async () => {
+  it('reports a cancellation without rejecting', async () => {
     cancelShareSheet();
 
     expect(await shareFile()).toEqual({isCancelled: true});
   });
 
-  test('shares nothing when a write fails', async () => {
+  it('shares nothing when a write fails', async () => {
     RNFS.appendFile.mockRejectedValueOnce(new Error('ENOSPC'));
 
     await expect(shareFile()).rejects.toThrow('ENOSPC');
     expect(Share.open).not.toHaveBeenCalled();
   });
 
-  test('rejects when the share sheet fails', async () => {
+  it('rejects when the share sheet fails', async () => {
     Share.open.mockRejectedValue(new Error('not_available'));
 
     await expect(shareFile()).rejects.toThrow('not_available');
@@ -107,25 +107,25 @@ describe('shareFiles', () => {
 });
 
 describe('sharePdf', () => {
-  test('attaches the generated document', async () => {
+  it('attaches the generated document', async () => {
     await sharing.sharePdf(PDF);
 
     expect(readText(getShareOptions().url)).toBe('PDF of <h1>Report</h1>');
   });
 
-  test.each(['report', 'report.pdf'])('names the file report.pdf for the name "%s"', async name => {
+  it.each(['report', 'report.pdf'])('names the file report.pdf for the name "%s"', async name => {
     await sharing.sharePdf({...PDF, name});
 
     expect(getShareOptions().url).toMatch(/\/report\.pdf$/);
   });
 
-  test('reports a cancellation without rejecting', async () => {
+  it('reports a cancellation without rejecting', async () => {
     cancelShareSheet();
 
     expect(await sharing.sharePdf(PDF)).toEqual({isCancelled: true});
   });
 
-  test('rejects when the conversion fails', async () => {
+  it('rejects when the conversion fails', async () => {
     generatePDF.mockRejectedValue(new Error('PDF conversion timed out'));
 
     await expect(sharing.sharePdf(PDF)).rejects.toThrow('timed out');
@@ -133,13 +133,13 @@ describe('sharePdf', () => {
 });
 
 describe('shareText', () => {
-  test('opens the share sheet with the message', async () => {
+  it('opens the share sheet with the message', async () => {
     await sharing.shareText('K7QM4XPD');
 
     expect(getShareOptions().message).toBe('K7QM4XPD');
   });
 
-  test('reports a cancellation without rejecting', async () => {
+  it('reports a cancellation without rejecting', async () => {
     cancelShareSheet();
 
     expect(await sharing.shareText('K7QM4XPD')).toEqual({isCancelled: true});
@@ -147,7 +147,7 @@ describe('shareText', () => {
 });
 
 describe('deleteOldFiles', () => {
-  test('deletes shared files and PDFs, and nothing else in the cache', async () => {
+  it('deletes shared files and PDFs, and nothing else in the cache', async () => {
     RNFS.bytesByPath.set('/app/cache/other', Buffer.from('other'));
     await shareFile();
     await sharing.sharePdf(PDF);
@@ -157,7 +157,7 @@ describe('deleteOldFiles', () => {
     expect([...RNFS.bytesByPath.keys()]).toEqual(['/app/cache/other']);
   });
 
-  test('resolves when nothing has been shared', async () => {
+  it('resolves when nothing has been shared', async () => {
     await expect(sharing.deleteOldFiles()).resolves.toBeUndefined();
   });
 });

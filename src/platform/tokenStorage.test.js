@@ -15,33 +15,33 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
-test('reads the token that was written', async () => {
+it('reads the token that was written', async () => {
   await tokenStorage.writeToken('token');
 
   expect(await tokenStorage.readToken()).toBe('token');
 });
 
-test('reads null after the token is cleared', async () => {
+it('reads null after the token is cleared', async () => {
   await tokenStorage.writeToken('token');
   await tokenStorage.clearToken();
 
   expect(await tokenStorage.readToken()).toBeNull();
 });
 
-test('uses a keychain class that no backup moves to another device', async () => {
+it('uses a keychain class that no backup moves to another device', async () => {
   await tokenStorage.writeToken('token');
 
   const [, , options] = setGenericPassword.mock.lastCall;
   expect(options.accessible).toMatch(/ThisDeviceOnly$/);
 });
 
-test('rejects when the keychain resolves a write with false', async () => {
+it('rejects when the keychain resolves a write with false', async () => {
   setGenericPassword.mockResolvedValueOnce(false);
 
   await expect(tokenStorage.writeToken('token')).rejects.toThrow('did not store the token');
 });
 
-test('rejects when the keychain cannot be read', async () => {
+it('rejects when the keychain cannot be read', async () => {
   getGenericPassword.mockRejectedValueOnce(new Error('E_CRYPTO_FAILED'));
 
   await expect(tokenStorage.readToken()).rejects.toThrow('E_CRYPTO_FAILED');

@@ -27,30 +27,30 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-test('saving a draft writes that record only', async () => {
+it('saving a draft writes that record only', async () => {
   await dispatchAndStore(store, saveComment('First'));
   expect(storage.writes.map(Object.keys)).toEqual([['evaluations/draft']]);
 });
 
-test('a change to state that is not persisted writes nothing', async () => {
+it('a change to state that is not persisted writes nothing', async () => {
   await dispatchAndStore(store, setOnlineStatus(false));
   expect(storage.writes).toEqual([]);
 });
 
-test('deleting a person and their evaluations is one transaction of tombstones', async () => {
+it('deleting a person and their evaluations is one transaction of tombstones', async () => {
   await dispatchAndStore(store, deletePerson({id: 'person-1'}));
   expect(storage.writes).toEqual([
     {'evaluations/evaluation-1': 'null', 'people/person-1': '{"id":"person-1","deleted":true}'},
   ]);
 });
 
-test('a large change is written in chunks of 500 keys', async () => {
+it('a large change is written in chunks of 500 keys', async () => {
   const evaluations = Array.from({length: 1200}, (_, index) => buildEvaluation({id: `imported-${index}`}));
   await dispatchAndStore(store, importEvaluations(evaluations));
   expect(storage.writes.map(entries => Object.keys(entries).length)).toEqual([500, 500, 200]);
 });
 
-test('a slow write cannot overwrite a later one', async () => {
+it('a slow write cannot overwrite a later one', async () => {
   const {setMany} = storage;
   jest.spyOn(storage, 'setMany').mockImplementationOnce(async entries => {
     await new Promise(resolve => setTimeout(resolve, 1000));
@@ -75,13 +75,13 @@ describe('a failed write', () => {
     await jest.advanceTimersByTimeAsync(10 * WRITE_RETRY_DELAY_MS);
   });
 
-  test('is reported until a retry succeeds', async () => {
+  it('is reported until a retry succeeds', async () => {
     expect(store.getState().storageStatus.hasWriteFailed).toBe(true);
     await repairStorage();
     expect(store.getState().storageStatus.hasWriteFailed).toBe(false);
   });
 
-  test('is stored, with the changes made since, once storage works again', async () => {
+  it('is stored, with the changes made since, once storage works again', async () => {
     store.dispatch(saveComment('Second', 'otherDraft'));
     await repairStorage();
     expect(await readStoredEvaluations()).toMatchObject({
@@ -90,13 +90,13 @@ describe('a failed write', () => {
     });
   });
 
-  test('is retried at once by retryStorageWrite', async () => {
+  it('is retried at once by retryStorageWrite', async () => {
     storage.setWritesFailing(false);
     await dispatchAndStore(store, retryStorageWrite());
     expect(await readStoredEvaluations()).toHaveProperty('draft');
   });
 
-  test('keeps waitForStorage pending', async () => {
+  it('keeps waitForStorage pending', async () => {
     const handleStored = jest.fn();
     dispatchAndStore(store).then(handleStored);
     await jest.advanceTimersByTimeAsync(WRITE_RETRY_DELAY_MS);

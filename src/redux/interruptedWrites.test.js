@@ -106,7 +106,7 @@ async function checkLaunchAfterEachWrite(steps) {
   }
 }
 
-test('after a stop at any storage write, no record refers to a missing or deleted one', () =>
+it('after a stop at any storage write, no record refers to a missing or deleted one', () =>
   fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, {minLength: 2, maxLength: 8}), checkLaunchAfterEachWrite),
     {

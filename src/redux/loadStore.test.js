@@ -24,26 +24,26 @@ async function launchWithEntries(entries, storedState = STATE) {
 }
 
 describe('a fresh install', () => {
-  test('stores the seeds and the format version in one transaction', async () => {
+  it('stores the seeds and the format version in one transaction', async () => {
     const storage = createFakeStorage();
     await launchStore(storage);
     expect(storage.writes.map(entries => Object.keys(entries).length)).toEqual([1 + 12 + 15]);
   });
 
-  test('has the same seeds at the next launch', async () => {
+  it('has the same seeds at the next launch', async () => {
     const storage = createFakeStorage();
     const {positions} = (await launchStore(storage)).getState();
     expect((await launchStore(storage)).getState().positions).toEqual(positions);
   });
 });
 
-test('an intact storage loads whole, with no write', async () => {
+it('an intact storage loads whole, with no write', async () => {
   const {storage, state} = await launchWithEntries({});
   expect(state).toMatchObject(STATE);
   expect(storage.writes).toEqual([]);
 });
 
-test.each(['getAllKeys', 'getMany'])(
+it.each(['getAllKeys', 'getMany'])(
   'a failing %s rejects, and nothing is seeded or written',
   async methodName => {
     const storage = await createStorageWithState(STATE, {'evaluations/removed': 'null'});
@@ -53,7 +53,7 @@ test.each(['getAllKeys', 'getMany'])(
   },
 );
 
-test('a storage that fails partway rejects, instead of reporting its records as unreadable', async () => {
+it('a storage that fails partway rejects, instead of reporting its records as unreadable', async () => {
   const storage = await createStorageWithState(STATE);
   jest
     .spyOn(storage, 'getMany')
@@ -62,7 +62,7 @@ test('a storage that fails partway rejects, instead of reporting its records as 
   await expect(launchStore(storage)).rejects.toThrow('disk I/O error');
 });
 
-test('a newer formatVersion rejects, and nothing is written', async () => {
+it('a newer formatVersion rejects, and nothing is written', async () => {
   const storage = await createStorageWithState(STATE, {formatVersion: '2', 'evaluations/removed': 'null'});
   await expect(launchStore(storage)).rejects.toBeInstanceOf(NewerFormatError);
   expect([...storage.writes, ...storage.removals]).toEqual([]);
@@ -75,17 +75,17 @@ describe.each([
 ])('when one evaluation %s', (_description, json) => {
   const entries = {'evaluations/evaluation-1': json};
 
-  test('the others load', async () => {
+  it('the others load', async () => {
     const {state} = await launchWithEntries(entries);
     expect(Object.keys(state.evaluations)).toEqual(['evaluation-2']);
   });
 
-  test('it is reported', async () => {
+  it('it is reported', async () => {
     const {state} = await launchWithEntries(entries);
     expect(state.storageStatus.unreadableRecordCount).toBe(1);
   });
 
-  test('it stays in storage after other changes', async () => {
+  it('it stays in storage after other changes', async () => {
     const {storage, store} = await launchWithEntries(entries);
     await dispatchAndStore(store, renamePerson);
     expect(storage.getEntries()).toMatchObject(entries);
@@ -95,13 +95,13 @@ describe.each([
 describe.each(['facets/teamwork', 'facets/facet-1', 'positions/position-1', 'people/person-1'])(
   'when %s is unreadable',
   key => {
-    test('the loaded records still make a backup that can be restored', async () => {
+    it('the loaded records still make a backup that can be restored', async () => {
       const {state} = await launchWithEntries({[key]: TRUNCATED_JSON});
       const backup = createBackupFile(state, {settings: state.settings, createdAt: TIMESTAMP});
       await expect(validateFileRecords(backup)).resolves.toBeUndefined();
     });
 
-    test('its placeholder is not written', async () => {
+    it('its placeholder is not written', async () => {
       const {storage, store} = await launchWithEntries({[key]: TRUNCATED_JSON});
       await dispatchAndStore(store, updateSettings({appearance: 'dark'}));
       expect(storage.writes.flatMap(Object.keys)).toEqual(['settings']);
@@ -109,7 +109,7 @@ describe.each(['facets/teamwork', 'facets/facet-1', 'positions/position-1', 'peo
   },
 );
 
-test('unreadable settings fall back to the defaults', async () => {
+it('unreadable settings fall back to the defaults', async () => {
   const {state} = await launchWithEntries({settings: '{"language":"px"}'});
   expect(state.settings.language).toBe('system');
 });
@@ -117,7 +117,7 @@ test('unreadable settings fall back to the defaults', async () => {
 describe('an unreadable person', () => {
   const entries = {'people/person-1': TRUNCATED_JSON};
 
-  test('is listed in a live position when their evaluations are in a deleted one', async () => {
+  it('is listed in a live position when their evaluations are in a deleted one', async () => {
     const storedState = buildStateWithPerson({
       positions: [buildPosition({deleted: true})],
       evaluations: [buildEvaluation()],
@@ -126,14 +126,14 @@ describe('an unreadable person', () => {
     expect(state.positions[state.people['person-1'].positionId].deleted).toBe(false);
   });
 
-  test('makes the next pull a full one', async () => {
+  it('makes the next pull a full one', async () => {
     const connection = buildConnection('evaluator');
     connection.workspace.lastPullAt = TIMESTAMP;
     const {state} = await launchWithEntries(entries, {...STATE, connection});
     expect(state.connection.workspace.lastPullAt).toBeNull();
   });
 
-  test('is quarantined before an edit overwrites the record', async () => {
+  it('is quarantined before an edit overwrites the record', async () => {
     const {storage, store} = await launchWithEntries(entries);
     await dispatchAndStore(store, renamePerson);
     expect(storage.writes).toEqual([
@@ -142,19 +142,19 @@ describe('an unreadable person', () => {
     ]);
   });
 
-  test('is no longer reported once edited', async () => {
+  it('is no longer reported once edited', async () => {
     const {storage, store} = await launchWithEntries(entries);
     await dispatchAndStore(store, renamePerson);
     expect((await launchStore(storage)).getState().storageStatus.unreadableRecordCount).toBe(0);
   });
 
-  test('can be edited when the row itself cannot be read', async () => {
+  it('can be edited when the row itself cannot be read', async () => {
     const {storage, store} = await launchWithEntries({'people/person-1': 'x'.repeat(MAX_ROW_BYTE_COUNT + 1)});
     await dispatchAndStore(store, renamePerson);
     expect(storage.writes.flatMap(Object.keys)).toEqual(['people/person-1']);
   });
 
-  test('leaves no name in storage after being deleted', async () => {
+  it('leaves no name in storage after being deleted', async () => {
     const {storage, store} = await launchWithEntries(entries);
     await dispatchAndStore(store, deletePerson({id: 'person-1'}));
     await launchStore(storage);
@@ -163,13 +163,13 @@ describe('an unreadable person', () => {
 });
 
 describe('tombstones', () => {
-  test('are all removed at launch', async () => {
+  it('are all removed at launch', async () => {
     const tombstones = Array.from({length: 1200}, (_, index) => [`evaluations/removed-${index}`, 'null']);
     const {storage} = await launchWithEntries(Object.fromEntries(tombstones));
     expect(Object.values(storage.getEntries())).not.toContain('null');
   });
 
-  test('do not stop a launch when they cannot be removed', async () => {
+  it('do not stop a launch when they cannot be removed', async () => {
     const storage = await createStorageWithState(STATE, {'evaluations/evaluation-1': 'null'});
     storage.setWritesFailing(true);
     expect(Object.keys((await launchStore(storage)).getState().evaluations)).toEqual(['evaluation-2']);

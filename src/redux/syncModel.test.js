@@ -158,7 +158,7 @@ async function runScenario({secondPhoneRole, steps}) {
   }
 }
 
-test(
+it(
   'no sequence of edits and faults loses a submission, changes a score or leaves the standards apart',
   () =>
     fc.assert(fc.asyncProperty(scenarioArbitrary, runScenario), {

@@ -55,7 +55,7 @@ describe('on the Rating screen', () => {
     fireEvent(slider, 'slidingStart');
   });
 
-  test('moving a slider renders only its card and the score', async () => {
+  it('moving a slider renders only its card and the score', async () => {
     const renderedElements = await operateSlider('valueChange');
     // (8 × 35 + 2 × 20) / 10
     expect(screen.getByText('32.0')).toBeOnTheScreen();
@@ -64,24 +64,24 @@ describe('on the Rating screen', () => {
     ).toEqual([]);
   });
 
-  test('nothing is written until the slider is released', async () => {
+  it('nothing is written until the slider is released', async () => {
     await operateSlider('valueChange');
     expect(storage.writes).toEqual([]);
     await operateSlider('slidingComplete');
     expect(storage.writes.map(Object.keys)).toEqual([['evaluations/evaluation-1']]);
   });
 
-  test('saving a rating does not render the other cards', async () => {
+  it('saving a rating does not render the other cards', async () => {
     const renderedElements = await operateSlider('slidingComplete');
     expect(getFacetCards().map(card => renderedElements.includes(card.children[0]))).toEqual([true, false]);
   });
 
-  test('saving a rating does not render the screens under it', async () => {
+  it('saving a rating does not render the screens under it', async () => {
     const renderedElements = await operateSlider('slidingComplete');
     expect(listNamesOutside(renderedElements, [screen.UNSAFE_getByType(RatingScreen)])).toEqual([]);
   });
 
-  test('saving a rating runs no selector over all evaluations', async () => {
+  it('saving a rating runs no selector over all evaluations', async () => {
     selectEvaluations.resetRecomputations();
     await operateSlider('slidingComplete');
     expect(selectEvaluations.recomputations()).toBe(0);
@@ -104,7 +104,7 @@ describe('People, Ranking, Result and Compare', () => {
     return rowCounts;
   }
 
-  test('mount the same number of rows for ten times the data', async () => {
+  it('mount the same number of rows for ten times the data', async () => {
     const expectedRowCounts = await countMountedRows(40);
     expect(expectedRowCounts['Open People']).toBeGreaterThan(0);
     expect(await countMountedRows(400)).toEqual(expectedRowCounts);

@@ -28,21 +28,21 @@ async function listRetryDelays({count, randomValue, minDelayMs = 0}) {
   return runTimesMs.slice(1).map((timeMs, index) => (timeMs - runTimesMs[index]) / 1000);
 }
 
-test('the delay doubles up to five minutes', async () => {
+it('the delay doubles up to five minutes', async () => {
   expect(await listRetryDelays({count: 10, randomValue: 1})).toEqual([
     2, 4, 8, 16, 32, 64, 128, 256, 300, 300,
   ]);
 });
 
-test('jitter shortens a delay by at most half', async () => {
+it('jitter shortens a delay by at most half', async () => {
   expect(await listRetryDelays({count: 3, randomValue: 0})).toEqual([1, 2, 4]);
 });
 
-test('minDelayMs lengthens a delay', async () => {
+it('minDelayMs lengthens a delay', async () => {
   expect(await listRetryDelays({count: 1, randomValue: 1, minDelayMs: 60000})).toEqual([60]);
 });
 
-test('requests made during a run cause exactly one more run', async () => {
+it('requests made during a run cause exactly one more run', async () => {
   const task = jest.fn(async () => null);
   const scheduler = createScheduler(task);
 
@@ -51,7 +51,7 @@ test('requests made during a run cause exactly one more run', async () => {
   expect(task).toHaveBeenCalledTimes(2);
 });
 
-test('clearTask cancels the retry', async () => {
+it('clearTask cancels the retry', async () => {
   const scheduler = createScheduler(async () => ({minDelayMs: 0}));
   await scheduler.requestRun();
 

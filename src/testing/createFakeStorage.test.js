@@ -1,25 +1,25 @@
 import {createFakeStorage, MAX_KEY_COUNT, MAX_ROW_BYTE_COUNT} from './createFakeStorage';
 
-test('getMany returns null for a missing key', async () => {
+it('getMany returns null for a missing key', async () => {
   const storage = createFakeStorage({stored: 'value'});
 
   expect(await storage.getMany(['stored', 'missing'])).toEqual({stored: 'value', missing: null});
 });
 
-test('rejects a call with more keys than SQLite binds', async () => {
+it('rejects a call with more keys than SQLite binds', async () => {
   const keys = Array.from({length: MAX_KEY_COUNT + 1}, (_, index) => `key${index}`);
 
   await expect(createFakeStorage().getMany(keys)).rejects.toThrow('received 1000');
 });
 
-test('rejects a read of a row over the size limit', async () => {
+it('rejects a read of a row over the size limit', async () => {
   const storage = createFakeStorage();
   await storage.setMany({large: 'x'.repeat(MAX_ROW_BYTE_COUNT + 1)});
 
   await expect(storage.getMany(['large'])).rejects.toThrow('over the read limit');
 });
 
-test('a failed write stores nothing', async () => {
+it('a failed write stores nothing', async () => {
   const storage = createFakeStorage();
   storage.setWritesFailing(true);
 

@@ -2,7 +2,7 @@ import {buildEvaluation, buildPerson, buildPosition} from '@facetwise/domain/tes
 import {buildState} from '../../testing/buildState';
 import {selectNextPerson, selectPersonRows} from './peopleListSelectors';
 
-test.each([
+it.each([
   [{kind: 'candidate', team: null}, true],
   [{kind: 'candidate', team: 'South'}, false],
   [{kind: 'employee', team: null}, false],
@@ -14,7 +14,7 @@ test.each([
   expect(selectPersonRows(state, 'Q4 2026').some(row => row.id === 'other')).toBe(expectedIsListed);
 });
 
-test('selectNextPerson skips a person whose position has no profile', () => {
+it('selectNextPerson skips a person whose position has no profile', () => {
   const evaluation = buildEvaluation();
   const state = buildState({
     positions: [buildPosition(), buildPosition({id: 'roaster', title: 'Roaster'})],

@@ -8,12 +8,12 @@ function listTitlesMissingProfile(stateOptions) {
 }
 
 describe('selectPositionsMissingProfile', () => {
-  test('lists only the unprofiled positions that have people', () => {
+  it('lists only the unprofiled positions that have people', () => {
     const people = [buildPerson(), buildPerson({id: 'ben', positionId: 'driver'})];
     expect(listTitlesMissingProfile({positions: [buildPosition()], people})).toEqual(['Driver']);
   });
 
-  test.each([
+  it.each([
     ['compiler', ['Barista']],
     ['evaluator', []],
   ])('lists the standard positions that the role %s can profile', (role, expectedTitles) => {

@@ -38,7 +38,7 @@ function buildDraftState(ratings, options) {
 }
 
 describe('saveDraft', () => {
-  test('starts an unscored draft in the current position and kind of the person', () => {
+  it('starts an unscored draft in the current position and kind of the person', () => {
     const state = buildStateWithPerson({people: [buildPerson({kind: 'candidate'})]});
     expect(applyActions(state, saveDraft(buildFields())).evaluations[id]).toMatchObject({
       status: 'draft',
@@ -49,7 +49,7 @@ describe('saveDraft', () => {
     });
   });
 
-  test('changes only the editable fields of a stored draft', () => {
+  it('changes only the editable fields of a stored draft', () => {
     const action = saveDraft(buildFields({personId: 'person-2', status: 'complete', score: 100}));
     const {evaluations} = applyActions(buildDraftState([]), action);
     expect(evaluations[id]).toEqual(
@@ -57,13 +57,13 @@ describe('saveDraft', () => {
     );
   });
 
-  test('removes the characters that the API refuses', () => {
+  it('removes the characters that the API refuses', () => {
     const ratings = [{facetId: 'teamwork', value: 50, note: 'Helps\u0000 others\ud83d'}];
     const {evaluations} = applyActions(STATE, saveDraft(buildFields({ratings})));
     expect(evaluations[id].ratings[0].note).toBe('Helps others');
   });
 
-  test.each([
+  it.each([
     ['an unknown person', {personId: 'unknown'}],
     ['a rating of an unknown facet', {ratings: [{facetId: 'unknown', value: 50, note: ''}]}],
     ['two ratings of one facet', {ratings: [...buildRatings(10, 20), ...buildRatings(30, 40)]}],
@@ -71,12 +71,12 @@ describe('saveDraft', () => {
     expect(isRefused(STATE, saveDraft(buildFields(fields)))).toBe(true);
   });
 
-  test('refuses a deleted person', () => {
+  it('refuses a deleted person', () => {
     const state = buildStateWithPerson({people: [{id: 'person-1', deleted: true}]});
     expect(isRefused(state, saveDraft(buildFields()))).toBe(true);
   });
 
-  test('refuses a complete evaluation', () => {
+  it('refuses a complete evaluation', () => {
     expect(isRefused(COMPLETE_STATE, saveDraft(buildFields()))).toBe(true);
   });
 });
@@ -94,22 +94,22 @@ describe.each([
   ['a periodLabel of 41 characters', {periodLabel: 'x'.repeat(41)}],
   ['a date that does not exist', {date: '2026-02-30'}],
 ])('%s', (_description, fields) => {
-  test('is refused by saveDraft', () => {
+  it('is refused by saveDraft', () => {
     expect(isRefused(STATE, saveDraft(buildFields(fields)))).toBe(true);
   });
 
-  test('is refused by correctEvaluation', () => {
+  it('is refused by correctEvaluation', () => {
     expect(isRefused(COMPLETE_STATE, correctEvaluation(buildFields(fields)))).toBe(true);
   });
 });
 
 describe('completeEvaluation', () => {
-  test('freezes weights 8 and 2 and scores ratings 90 and 20 as 76', () => {
+  it('freezes weights 8 and 2 and scores ratings 90 and 20 as 76', () => {
     const {evaluations} = applyActions(buildDraftState(buildRatings(90, 20)), completeEvaluation({id}));
     expect(evaluations[id]).toMatchObject({...buildScoredFields([90, 20]), status: 'complete', score: 76});
   });
 
-  test('pairs ratings with weights by facet, whatever order they were given in', () => {
+  it('pairs ratings with weights by facet, whatever order they were given in', () => {
     const {evaluations} = applyActions(
       buildDraftState(buildRatings(90, 20).reverse()),
       completeEvaluation({id}),
@@ -117,12 +117,12 @@ describe('completeEvaluation', () => {
     expect(evaluations[id].score).toBe(76);
   });
 
-  test('accepts 0 as a rating', () => {
+  it('accepts 0 as a rating', () => {
     const {evaluations} = applyActions(buildDraftState(buildRatings(0, 0)), completeEvaluation({id}));
     expect(evaluations[id]).toMatchObject({status: 'complete', score: 0});
   });
 
-  test('drops the rating of a facet that left the profile', () => {
+  it('drops the rating of a facet that left the profile', () => {
     const {evaluations} = applyActions(
       buildDraftState(buildRatings(90, 20)),
       saveProfile({id: 'position-1', profile: [{facetId: 'teamwork', weight: 3}]}),
@@ -131,30 +131,30 @@ describe('completeEvaluation', () => {
     expect(evaluations[id]).toMatchObject({score: 90, ratings: [{facetId: 'teamwork'}]});
   });
 
-  test('uses the last profile of a deleted position', () => {
+  it('uses the last profile of a deleted position', () => {
     const state = buildDraftState(buildRatings(90, 20), {positions: [buildPosition({deleted: true})]});
     expect(applyActions(state, completeEvaluation({id})).evaluations[id].score).toBe(76);
   });
 
-  test.each([
+  it.each([
     ['a cleared rating', buildRatings(90, null)],
     ['a facet that was never rated', buildRatings(90, 20).slice(1)],
   ])('refuses %s', (_description, ratings) => {
     expect(isRefused(buildDraftState(ratings), completeEvaluation({id}))).toBe(true);
   });
 
-  test('refuses an unprofiled position', () => {
+  it('refuses an unprofiled position', () => {
     const state = buildDraftState([], {positions: [buildPosition({profile: []})]});
     expect(isRefused(state, completeEvaluation({id}))).toBe(true);
   });
 
-  test('refuses an evaluation that is already complete', () => {
+  it('refuses an evaluation that is already complete', () => {
     expect(isRefused(COMPLETE_STATE, completeEvaluation({id}))).toBe(true);
   });
 });
 
 describe('correctEvaluation', () => {
-  test('scores against the frozen weights after the profile changed', () => {
+  it('scores against the frozen weights after the profile changed', () => {
     const {evaluations} = applyActions(
       COMPLETE_STATE,
       saveProfile({id: 'position-1', profile: [{facetId: 'teamwork', weight: 2}]}),
@@ -163,18 +163,18 @@ describe('correctEvaluation', () => {
     expect(evaluations[id].score).toBe(68);
   });
 
-  test('refuses an unrated facet', () => {
+  it('refuses an unrated facet', () => {
     expect(isRefused(COMPLETE_STATE, correctEvaluation(buildFields({ratings: buildRatings(60, null)})))).toBe(
       true,
     );
   });
 
-  test('refuses a draft', () => {
+  it('refuses a draft', () => {
     expect(isRefused(buildDraftState([]), correctEvaluation(buildFields()))).toBe(true);
   });
 });
 
-test.each([buildDraft(), buildEvaluation()])('deleteEvaluation removes a $status evaluation', evaluation => {
+it.each([buildDraft(), buildEvaluation()])('deleteEvaluation removes a $status evaluation', evaluation => {
   const state = buildStateWithPerson({evaluations: [evaluation]});
   expect(applyActions(state, deleteEvaluation({id})).evaluations).toEqual({});
 });
@@ -182,16 +182,16 @@ test.each([buildDraft(), buildEvaluation()])('deleteEvaluation removes a $status
 describe('read-only evaluations', () => {
   const editActions = [saveDraft(buildFields()), completeEvaluation({id}), correctEvaluation(buildFields())];
 
-  test.each([...editActions, deleteEvaluation({id})])('$type is refused while Pending', action => {
+  it.each([...editActions, deleteEvaluation({id})])('$type is refused while Pending', action => {
     expect(isRefused({...COMPLETE_STATE, syncQueue: buildSyncQueue(id)}, action)).toBe(true);
   });
 
-  test.each([...editActions, deleteEvaluation({id})])('$type is refused once submitted', action => {
+  it.each([...editActions, deleteEvaluation({id})])('$type is refused once submitted', action => {
     const state = buildStateWithPerson({evaluations: [buildEvaluation({status: 'submitted'})]});
     expect(isRefused(state, action)).toBe(true);
   });
 
-  test.each(['Helen Park', ''])('a correction is refused when evaluatorName is "%s"', evaluatorName => {
+  it.each(['Helen Park', ''])('a correction is refused when evaluatorName is "%s"', evaluatorName => {
     const state = buildStateWithPerson({evaluations: [buildEvaluation({evaluatorName})]});
     expect(isRefused(state, correctEvaluation(buildFields()))).toBe(true);
   });

@@ -19,7 +19,7 @@ function buildStateWithProfile(positionFields) {
 }
 
 describe('addFacet', () => {
-  test('adds a custom facet with normalized texts', () => {
+  it('adds a custom facet with normalized texts', () => {
     const {facets} = applyActions(
       STATE,
       addFacet({id: 'new', name: ' Food  hygiene ', description: ' Clean '}),
@@ -32,7 +32,7 @@ describe('addFacet', () => {
     });
   });
 
-  test('stores a blank rating guide as null', () => {
+  it('stores a blank rating guide as null', () => {
     const action = addFacet({
       id: 'new',
       name: 'Hygiene',
@@ -45,7 +45,7 @@ describe('addFacet', () => {
     });
   });
 
-  test.each([
+  it.each([
     ['the name of a custom facet', {name: ' SAFETY '}],
     ['the name of a common facet', {name: 'teamwork'}],
     ['a blank name', {name: ' '}],
@@ -58,13 +58,13 @@ describe('addFacet', () => {
     expect(isRefused(STATE, addFacet({name: 'Hygiene', ...fields}))).toBe(true);
   });
 
-  test('refuses the name of a hidden facet', () => {
+  it('refuses the name of a hidden facet', () => {
     expect(isRefused(buildState({facets: [buildFacet({hidden: true})]}), addFacet({name: 'Safety'}))).toBe(
       true,
     );
   });
 
-  test('accepts the name of a deleted facet', () => {
+  it('accepts the name of a deleted facet', () => {
     expect(isRefused(buildState({facets: [buildFacet({deleted: true})]}), addFacet({name: 'Safety'}))).toBe(
       false,
     );
@@ -72,62 +72,62 @@ describe('addFacet', () => {
 });
 
 describe('updateFacet', () => {
-  test('changes the description under the same name', () => {
+  it('changes the description under the same name', () => {
     const {facets} = applyActions(STATE, updateFacet({id, name: 'Safety', description: 'Wears gloves'}));
     expect(facets[id].description).toBe('Wears gloves');
   });
 
-  test('refuses the name of another facet', () => {
+  it('refuses the name of another facet', () => {
     expect(isRefused(STATE, updateFacet({id, name: 'Teamwork'}))).toBe(true);
   });
 
-  test('refuses a common facet', () => {
+  it('refuses a common facet', () => {
     expect(isRefused(STATE, updateFacet({id: 'teamwork', name: 'Cooperation'}))).toBe(true);
   });
 });
 
 describe('setFacetHidden', () => {
-  test('hides a common facet', () => {
+  it('hides a common facet', () => {
     expect(applyActions(STATE, setFacetHidden({id: 'teamwork', hidden: true})).facets.teamwork.hidden).toBe(
       true,
     );
   });
 
-  test('leaves the facet in the profiles that use it', () => {
+  it('leaves the facet in the profiles that use it', () => {
     const {positions} = applyActions(buildStateWithProfile(), setFacetHidden({id, hidden: true}));
     expect(positions['position-1'].profile).toEqual(PROFILE);
   });
 
-  test('hides a standard without flagging it as unpublished', () => {
+  it('hides a standard without flagging it as unpublished', () => {
     const {facets} = applyActions(buildStandardState('evaluator'), setFacetHidden({id, hidden: true}));
     expect(facets[id]).toMatchObject({hidden: true, hasUnpublishedChanges: false});
   });
 });
 
 describe('deleteFacet', () => {
-  test('keeps the record of an unused custom facet', () => {
+  it('keeps the record of an unused custom facet', () => {
     expect(applyActions(STATE, deleteFacet({id})).facets[id]).toMatchObject({name: 'Safety', deleted: true});
   });
 
-  test('refuses a facet that a profile uses', () => {
+  it('refuses a facet that a profile uses', () => {
     expect(isRefused(buildStateWithProfile(), deleteFacet({id}))).toBe(true);
   });
 
-  test('accepts a facet that only a deleted position uses', () => {
+  it('accepts a facet that only a deleted position uses', () => {
     expect(isRefused(buildStateWithProfile({deleted: true}), deleteFacet({id}))).toBe(false);
   });
 
-  test('refuses a common facet', () => {
+  it('refuses a common facet', () => {
     expect(isRefused(STATE, deleteFacet({id: 'teamwork'}))).toBe(true);
   });
 });
 
 describe.each([updateFacet({id, name: 'Hygiene'}), deleteFacet({id})])('$type on a standard', action => {
-  test('is refused for an evaluator', () => {
+  it('is refused for an evaluator', () => {
     expect(isRefused(buildStandardState('evaluator'), action)).toBe(true);
   });
 
-  test('flags it as unpublished for a compiler', () => {
+  it('flags it as unpublished for a compiler', () => {
     expect(applyActions(buildStandardState('compiler'), action).facets[id].hasUnpublishedChanges).toBe(true);
   });
 });

@@ -30,7 +30,7 @@ describe('addPerson', () => {
     return buildPeopleState({people});
   }
 
-  test('normalizes the texts and stores a blank optional field as null', () => {
+  it('normalizes the texts and stores a blank optional field as null', () => {
     const action = addPerson({...FIELDS, id: 'new', name: ' Li   Wei ', externalId: ' 007 ', team: ' '});
     expect(applyActions(STATE, action).people.new).toMatchObject({
       name: 'Li Wei',
@@ -39,19 +39,19 @@ describe('addPerson', () => {
     });
   });
 
-  test('accepts a namesake in the same position', () => {
+  it('accepts a namesake in the same position', () => {
     expect(isRefused(STATE, addPerson(FIELDS))).toBe(false);
   });
 
-  test('refuses an id that is in use', () => {
+  it('refuses an id that is in use', () => {
     expect(isRefused(STATE, addPerson({...FIELDS, id, name: 'Li Wei'}))).toBe(true);
   });
 
-  test('refuses a person beyond MAX_PERSON_COUNT', () => {
+  it('refuses a person beyond MAX_PERSON_COUNT', () => {
     expect(isRefused(buildFullState(), addPerson(FIELDS))).toBe(true);
   });
 
-  test('does not count deleted people toward MAX_PERSON_COUNT', () => {
+  it('does not count deleted people toward MAX_PERSON_COUNT', () => {
     expect(isRefused(applyActions(buildFullState(), deletePerson({id})), addPerson(FIELDS))).toBe(false);
   });
 });
@@ -66,11 +66,11 @@ describe.each([
   ['a deleted position', {positionId: 'deleted-position'}],
   ['an unknown position', {positionId: 'unknown'}],
 ])('%s', (_description, fields) => {
-  test('is refused by addPerson', () => {
+  it('is refused by addPerson', () => {
     expect(isRefused(STATE, addPerson({...FIELDS, ...fields}))).toBe(true);
   });
 
-  test('is refused by updatePerson', () => {
+  it('is refused by updatePerson', () => {
     expect(isRefused(STATE, updatePerson({id, ...FIELDS, ...fields}))).toBe(true);
   });
 });
@@ -78,13 +78,13 @@ describe.each([
 describe('updatePerson', () => {
   const correctKind = updatePerson({id, ...FIELDS, kind: 'candidate'});
 
-  test('lets a person keep an unprofiled position', () => {
+  it('lets a person keep an unprofiled position', () => {
     const state = buildPeopleState({people: [buildPerson({positionId: UNPROFILED_POSITION_ID})]});
     const action = updatePerson({id, ...FIELDS, name: 'Ana Lima', positionId: UNPROFILED_POSITION_ID});
     expect(applyActions(state, action).people[id].name).toBe('Ana Lima');
   });
 
-  test('leaves past evaluations in their position', () => {
+  it('leaves past evaluations in their position', () => {
     const state = buildPeopleState({evaluations: [buildEvaluation()]});
     const {people, evaluations} = applyActions(
       state,
@@ -94,12 +94,12 @@ describe('updatePerson', () => {
     expect(evaluations['evaluation-1'].positionId).toBe('position-1');
   });
 
-  test.each([buildDraft(), buildEvaluation()])('corrects the kind of a $status evaluation', evaluation => {
+  it.each([buildDraft(), buildEvaluation()])('corrects the kind of a $status evaluation', evaluation => {
     const {evaluations} = applyActions(buildPeopleState({evaluations: [evaluation]}), correctKind);
     expect(evaluations['evaluation-1'].personKind).toBe('candidate');
   });
 
-  test.each([
+  it.each([
     ['a Pending', {evaluations: [buildEvaluation()], syncQueue: buildSyncQueue('evaluation-1')}],
     ['a submitted', {evaluations: [buildEvaluation({status: 'submitted'})]}],
     ['an imported', {evaluations: [buildEvaluation({evaluatorName: 'Helen Park'})]}],
@@ -115,23 +115,23 @@ describe('hirePerson', () => {
     evaluations: [buildEvaluation({personKind: 'candidate'})],
   });
 
-  test('makes a candidate an employee', () => {
+  it('makes a candidate an employee', () => {
     expect(applyActions(state, hirePerson({id})).people[id].kind).toBe('employee');
   });
 
-  test('leaves the interviews labelled candidate', () => {
+  it('leaves the interviews labelled candidate', () => {
     expect(applyActions(state, hirePerson({id})).evaluations['evaluation-1'].personKind).toBe('candidate');
   });
 });
 
 describe('reassignPeople', () => {
-  test('moves only the given people', () => {
+  it('moves only the given people', () => {
     const state = buildPeopleState({people: [buildPerson(), buildPerson({id: 'person-2'})]});
     const {people} = applyActions(state, reassignPeople({personIds: [id], positionId: 'position-2'}));
     expect(Object.values(people).map(person => person.positionId)).toEqual(['position-2', 'position-1']);
   });
 
-  test('refuses an unprofiled position', () => {
+  it('refuses an unprofiled position', () => {
     expect(isRefused(STATE, reassignPeople({personIds: [id], positionId: UNPROFILED_POSITION_ID}))).toBe(
       true,
     );
@@ -139,11 +139,11 @@ describe('reassignPeople', () => {
 });
 
 describe('deletePerson', () => {
-  test('leaves a tombstone without the name', () => {
+  it('leaves a tombstone without the name', () => {
     expect(applyActions(STATE, deletePerson({id})).people[id]).toEqual({id, deleted: true});
   });
 
-  test('erases the evaluations of that person only', () => {
+  it('erases the evaluations of that person only', () => {
     const state = buildPeopleState({
       people: [buildPerson(), buildPerson({id: 'person-2'})],
       evaluations: [
@@ -155,7 +155,7 @@ describe('deletePerson', () => {
     expect(Object.keys(applyActions(state, deletePerson({id})).evaluations)).toEqual(['other']);
   });
 
-  test('refuses a person with a Pending evaluation', () => {
+  it('refuses a person with a Pending evaluation', () => {
     const state = buildPeopleState({
       evaluations: [buildEvaluation()],
       syncQueue: buildSyncQueue('evaluation-1'),
@@ -177,15 +177,15 @@ describe.each([
     });
   }
 
-  test('is refused on a standard for an evaluator', () => {
+  it('is refused on a standard for an evaluator', () => {
     expect(isRefused(buildStandardState('evaluator'), action)).toBe(true);
   });
 
-  test('flags a standard as unpublished for a compiler', () => {
+  it('flags a standard as unpublished for a compiler', () => {
     expect(applyActions(buildStandardState('compiler'), action).people[id].hasUnpublishedChanges).toBe(true);
   });
 
-  test('is refused on a deleted person', () => {
+  it('is refused on a deleted person', () => {
     expect(isRefused(buildPeopleState({people: [{id, deleted: true}]}), action)).toBe(true);
   });
 });

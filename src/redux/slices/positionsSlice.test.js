@@ -13,12 +13,12 @@ function buildStandardState(role) {
 }
 
 describe('addPosition', () => {
-  test('adds a local, unprofiled position with a normalized title', () => {
+  it('adds a local, unprofiled position with a normalized title', () => {
     const {positions} = applyActions(STATE, addPosition({id: 'new', title: '  Head   Baker '}));
     expect(positions.new).toMatchObject({title: 'Head Baker', profile: [], origin: 'local', seeded: false});
   });
 
-  test.each([
+  it.each([
     ['a title that differs only in case and spaces', ' sales  associate '],
     ['a blank title', '   '],
     ['a title of 61 characters', 'x'.repeat(61)],
@@ -26,44 +26,44 @@ describe('addPosition', () => {
     expect(isRefused(STATE, addPosition({title}))).toBe(true);
   });
 
-  test('accepts a title of 60 characters', () => {
+  it('accepts a title of 60 characters', () => {
     expect(isRefused(STATE, addPosition({title: 'x'.repeat(60)}))).toBe(false);
   });
 
-  test('refuses a title that differs only in Unicode composition', () => {
+  it('refuses a title that differs only in Unicode composition', () => {
     const state = buildState({positions: [buildPosition({title: 'Caf\u00e9 Lead'})]});
     expect(isRefused(state, addPosition({title: 'Cafe\u0301 Lead'}))).toBe(true);
   });
 
-  test('refuses the translated title of a seeded position', () => {
+  it('refuses the translated title of a seeded position', () => {
     const state = buildState({settings: {language: 'pt'}});
     const {title} = selectPosition(state, 'sales-associate');
     expect(isRefused(state, addPosition({title}))).toBe(true);
   });
 
-  test('refuses an id that is in use', () => {
+  it('refuses an id that is in use', () => {
     expect(isRefused(STATE, addPosition({id, title: 'Baker'}))).toBe(true);
   });
 
-  test('accepts the title of a deleted position', () => {
+  it('accepts the title of a deleted position', () => {
     const state = applyActions(STATE, deletePosition({id}));
     expect(isRefused(state, addPosition({title: 'Barista'}))).toBe(false);
   });
 
-  test('lets an evaluator duplicate a standard as a local position', () => {
+  it('lets an evaluator duplicate a standard as a local position', () => {
     const action = addPosition({id: 'new', title: 'Baker', sourcePositionId: id});
     const {positions} = applyActions(buildStandardState('evaluator'), action);
     expect(positions.new).toMatchObject({origin: 'local', profile: buildPosition().profile});
   });
 
-  test('refuses to duplicate a deleted position', () => {
+  it('refuses to duplicate a deleted position', () => {
     const state = applyActions(STATE, deletePosition({id}));
     expect(isRefused(state, addPosition({title: 'Baker', sourcePositionId: id}))).toBe(true);
   });
 });
 
 describe('renamePosition', () => {
-  test('stops translating a seeded title', () => {
+  it('stops translating a seeded title', () => {
     const state = applyActions(
       buildState({settings: {language: 'pt'}}),
       renamePosition({id: 'sales-associate', title: 'Seller'}),
@@ -71,15 +71,15 @@ describe('renamePosition', () => {
     expect(selectPosition(state, 'sales-associate').title).toBe('Seller');
   });
 
-  test('leaves a seeded position unchanged when its title is saved as shown', () => {
+  it('leaves a seeded position unchanged when its title is saved as shown', () => {
     expect(isRefused(STATE, renamePosition({id: 'sales-associate', title: 'Sales Associate'}))).toBe(true);
   });
 
-  test('accepts a change of case in its own title', () => {
+  it('accepts a change of case in its own title', () => {
     expect(applyActions(STATE, renamePosition({id, title: 'BARISTA'})).positions[id].title).toBe('BARISTA');
   });
 
-  test('refuses the title of another position', () => {
+  it('refuses the title of another position', () => {
     expect(isRefused(STATE, renamePosition({id, title: 'sales associate'}))).toBe(true);
   });
 });
@@ -91,16 +91,16 @@ describe('saveProfile', () => {
     return isRefused(buildState({facets, positions: [buildPosition()]}), saveProfile({id, profile}));
   }
 
-  test('replaces the profile', () => {
+  it('replaces the profile', () => {
     expect(applyActions(STATE, saveProfile({id, profile: PROFILE})).positions[id].profile).toEqual(PROFILE);
   });
 
-  test('leaves past evaluations unchanged', () => {
+  it('leaves past evaluations unchanged', () => {
     const state = buildStateWithPerson({evaluations: [buildEvaluation()]});
     expect(applyActions(state, saveProfile({id, profile: PROFILE})).evaluations).toBe(state.evaluations);
   });
 
-  test.each([
+  it.each([
     ['an empty profile', []],
     ['a weight of 0', [{facetId: 'teamwork', weight: 0}]],
     ['a weight of 11', [{facetId: 'teamwork', weight: 11}]],
@@ -111,26 +111,26 @@ describe('saveProfile', () => {
     expect(isRefused(STATE, saveProfile({id, profile}))).toBe(true);
   });
 
-  test('refuses a deleted facet', () => {
+  it('refuses a deleted facet', () => {
     const state = buildStateWithPerson({facets: [buildFacet({deleted: true})]});
     expect(isRefused(state, saveProfile({id, profile: [{facetId: 'facet-1', weight: 1}]}))).toBe(true);
   });
 
-  test('accepts 50 facets', () => {
+  it('accepts 50 facets', () => {
     expect(isProfileSizeRefused(50)).toBe(false);
   });
 
-  test('refuses 51 facets', () => {
+  it('refuses 51 facets', () => {
     expect(isProfileSizeRefused(51)).toBe(true);
   });
 });
 
 describe('deletePosition', () => {
-  test('refuses a position that has people', () => {
+  it('refuses a position that has people', () => {
     expect(isRefused(buildStateWithPerson(), deletePosition({id}))).toBe(true);
   });
 
-  test('keeps the title and profile of a position that has only evaluations', () => {
+  it('keeps the title and profile of a position that has only evaluations', () => {
     const state = buildStateWithPerson({
       people: [buildPerson({positionId: 'sales-associate'})],
       evaluations: [buildEvaluation()],
@@ -145,22 +145,22 @@ describe.each([
   saveProfile({id, profile: PROFILE}),
   deletePosition({id}),
 ])('$type', action => {
-  test('is refused on a standard for an evaluator', () => {
+  it('is refused on a standard for an evaluator', () => {
     expect(isRefused(buildStandardState('evaluator'), action)).toBe(true);
   });
 
-  test('flags a standard as unpublished for a compiler', () => {
+  it('flags a standard as unpublished for a compiler', () => {
     expect(applyActions(buildStandardState('compiler'), action).positions[id].hasUnpublishedChanges).toBe(
       true,
     );
   });
 
-  test('is refused on a deleted position', () => {
+  it('is refused on a deleted position', () => {
     expect(isRefused(buildState({positions: [buildPosition({deleted: true})]}), action)).toBe(true);
   });
 });
 
-test('saving an unchanged standard profile does not flag it as unpublished', () => {
+it('saving an unchanged standard profile does not flag it as unpublished', () => {
   const {positions} = applyActions(
     buildStandardState('compiler'),
     saveProfile({id, profile: buildPosition().profile}),

@@ -63,7 +63,7 @@ function getStatuses(phone) {
 }
 
 describe('sending', () => {
-  test('a submitted evaluation reaches the server with its names and score', async () => {
+  it('a submitted evaluation reaches the server with its names and score', async () => {
     await submitAll(await startEvaluatorPhone());
 
     expect(await api.listEvaluations()).toMatchObject([
@@ -71,7 +71,7 @@ describe('sending', () => {
     ]);
   });
 
-  test('entries are sent in the order in which they were queued, also after a restart', async () => {
+  it('entries are sent in the order in which they were queued, also after a restart', async () => {
     const phone = await startEvaluatorPhone(2, {isOnline: false});
     phone.dispatch(enqueueSubmits(['evaluation-2']));
     phone.dispatch(enqueuePull());
@@ -84,7 +84,7 @@ describe('sending', () => {
     expect(requests.map(({body}) => body?.id ?? 'pull')).toEqual(['evaluation-2', 'pull', 'evaluation-1']);
   });
 
-  test('an entry is not sent until it is stored', async () => {
+  it('an entry is not sent until it is stored', async () => {
     const phone = await startEvaluatorPhone();
     phone.platform.storage.setWritesFailing(true);
     await submitAll(phone);
@@ -96,7 +96,7 @@ describe('sending', () => {
     expect(await api.listEvaluations()).toHaveLength(1);
   });
 
-  test("drafts and a colleague's evaluations are not queued", async () => {
+  it("drafts and a colleague's evaluations are not queued", async () => {
     const evaluations = [buildDraft(), buildEvaluation({id: 'evaluation-2', evaluatorName: 'Grace Kim'})];
     const phone = await startEvaluatorPhone(0, {evaluations, isOnline: false});
 
@@ -105,7 +105,7 @@ describe('sending', () => {
     expect(phone.getState().syncQueue).toEqual({});
   });
 
-  test('the progress counts that follow an emptied queue hold no names or ratings', async () => {
+  it('the progress counts that follow an emptied queue hold no names or ratings', async () => {
     const evaluations = [...buildEvaluatedRecords(2).evaluations, buildDraft({id: 'draft-1'})];
     const phone = await startEvaluatorPhone(0, {evaluations});
 
@@ -116,7 +116,7 @@ describe('sending', () => {
     });
   });
 
-  test('a queue of 200 changes state.evaluations ten times', async () => {
+  it('a queue of 200 changes state.evaluations ten times', async () => {
     const phone = await startEvaluatorPhone(200);
     const versions = new Set();
     phone.subscribe(() => versions.add(phone.getState().evaluations));
@@ -129,7 +129,7 @@ describe('sending', () => {
 });
 
 describe('failures', () => {
-  test('a pending evaluation survives a restart and is sent on reconnecting', async () => {
+  it('a pending evaluation survives a restart and is sent on reconnecting', async () => {
     const phone = await startEvaluatorPhone(1, {isOnline: false});
     await submitAll(phone);
 
@@ -140,7 +140,7 @@ describe('failures', () => {
     expect(getStatuses(phone)).toEqual(['submitted']);
   });
 
-  test('a response lost after the server committed leaves one copy and no notice', async () => {
+  it('a response lost after the server committed leaves one copy and no notice', async () => {
     const phone = await submitWithFault(dropResponse);
 
     await phone.dispatchAndWait(retrySyncQueue());
@@ -150,7 +150,7 @@ describe('failures', () => {
     expect(await api.listEvaluations()).toHaveLength(1);
   });
 
-  test.each([
+  it.each([
     ['a Wi-Fi login page answering 200', respondWithLoginPage, 'network_error'],
     ['a connection failure', dropRequest, 'network_error'],
     ['a timeout', dropResponse, 'timeout'],
@@ -163,7 +163,7 @@ describe('failures', () => {
     expect(phone.getState().syncStatus.errorCode).toBe(expectedErrorCode);
   });
 
-  test('returning to the foreground retries at once', async () => {
+  it('returning to the foreground retries at once', async () => {
     const phone = await submitWithFault(dropRequest);
     const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
 
@@ -173,7 +173,7 @@ describe('failures', () => {
     expect(getStatuses(phone)).toEqual(['submitted']);
   });
 
-  test('a rejected entry in the middle gets a notice, and the rest continue', async () => {
+  it('a rejected entry in the middle gets a notice, and the rest continue', async () => {
     const {evaluations} = buildEvaluatedRecords(3);
     evaluations[1].periodLabel = '';
     const phone = await startEvaluatorPhone(0, {evaluations});
@@ -186,7 +186,7 @@ describe('failures', () => {
     ]);
   });
 
-  test.each([
+  it.each([
     ['evaluation', deleteEvaluation({id: 'evaluation-1'})],
     ['person', deletePerson({id: 'person-1'})],
   ])('deleting the %s removes the notice of a rejected entry', async (_title, action) => {
@@ -197,7 +197,7 @@ describe('failures', () => {
     expect(phone.getState().syncNotices).toEqual({});
   });
 
-  test('the evaluation of an erased person is not offered again after its notice is dismissed', async () => {
+  it('the evaluation of an erased person is not offered again after its notice is dismissed', async () => {
     const phone = await submitWithFault(createErrorFault(410, 'person_erased'));
 
     phone.dispatch(dismissNotice('evaluation-1'));
@@ -206,7 +206,7 @@ describe('failures', () => {
     expect(selectReadyEvaluations(phone.getState())).toEqual([]);
   });
 
-  test('the entry of an unreadable evaluation is removed at launch', async () => {
+  it('the entry of an unreadable evaluation is removed at launch', async () => {
     const phone = await startEvaluatorPhone(2, {isOnline: false});
     await submitAll(phone);
     await phone.platform.storage.setMany({'evaluations/evaluation-1': '{"id":'});
@@ -216,7 +216,7 @@ describe('failures', () => {
     expect(Object.keys(phone.getState().syncQueue)).toEqual(['evaluation-2']);
   });
 
-  test('a response that arrives after a disconnect does not overwrite a later correction', async () => {
+  it('a response that arrives after a disconnect does not overwrite a later correction', async () => {
     const phone = await startEvaluatorPhone();
     const heldResponse = phone.network.holdResponse(SUBMIT_ROUTE);
     phone.dispatch(enqueueSubmits(['evaluation-1']));
@@ -232,7 +232,7 @@ describe('failures', () => {
 });
 
 describe('401', () => {
-  test('the queue pauses and the session ends', async () => {
+  it('the queue pauses and the session ends', async () => {
     const phone = await submitWithExpiredSession();
 
     expect(getStatuses(phone)).toEqual(['pending']);
@@ -240,7 +240,7 @@ describe('401', () => {
     expect(await phone.platform.tokenStorage.readToken()).toBeNull();
   });
 
-  test('the queue resumes when the same account signs in', async () => {
+  it('the queue resumes when the same account signs in', async () => {
     const phone = await submitWithExpiredSession();
 
     await phone.signIn(TEST_LOGINS.evaluator);
@@ -248,7 +248,7 @@ describe('401', () => {
     expect(await api.listEvaluations()).toMatchObject([{evaluator: {displayName: 'Marcus Reed'}}]);
   });
 
-  test('the evaluations return to complete, with a notice, when another account signs in', async () => {
+  it('the evaluations return to complete, with a notice, when another account signs in', async () => {
     const phone = await submitWithExpiredSession();
 
     await phone.signIn(TEST_LOGINS.compiler);
@@ -260,14 +260,14 @@ describe('401', () => {
 });
 
 describe('409', () => {
-  test('the phone adopts a different stored version and reports its previous score', async () => {
+  it('the phone adopts a different stored version and reports its previous score', async () => {
     const phone = await submitKnownId(api.evaluator, buildScoredSubmission(60));
 
     expect(phone.getState().evaluations['evaluation-1']).toMatchObject({status: 'submitted', score: 60});
     expect(phone.getState().syncNotices['evaluation-1']).toMatchObject({type: 'replaced', previousScore: 76});
   });
 
-  test("another account's submission counts as success and is reported", async () => {
+  it("another account's submission counts as success and is reported", async () => {
     const phone = await submitKnownId(api.compiler, buildSubmission());
 
     expect(getStatuses(phone)).toEqual(['submitted']);

@@ -33,7 +33,7 @@ async function startPhoneWithPublishedPerson() {
   return phone;
 }
 
-test("a pull sends the previous pull's cursor", async () => {
+it("a pull sends the previous pull's cursor", async () => {
   const phone = await startPhoneWithPublishedPerson();
   const {pulledAt} = await api.fetchAsCompiler('GET', '/standards');
 
@@ -42,7 +42,7 @@ test("a pull sends the previous pull's cursor", async () => {
   expect(phone.network.listRequests(PULL_ROUTE).at(-1).url).toContain(`since=${pulledAt}`);
 });
 
-test('a pull restores an unreadable standard', async () => {
+it('a pull restores an unreadable standard', async () => {
   const phone = await startPhoneWithPublishedPerson();
   await phone.platform.storage.setMany({'people/person-1': '{"id":'});
   await phone.restartApp();
@@ -52,7 +52,7 @@ test('a pull restores an unreadable standard', async () => {
   expect(phone.getState().people['person-1'].name).toBe('Ana Ribeiro');
 });
 
-test('a pull of 20,000 people is stored whole', async () => {
+it('a pull of 20,000 people is stored whole', async () => {
   const people = Array.from({length: 20000}, (_, index) => buildStandardPerson({id: `person-${index}`}));
   await api.publishStandards({positions: [buildStandardPosition()], people});
   const phone = await startPhone(api, {role: 'evaluator'});
@@ -63,7 +63,7 @@ test('a pull of 20,000 people is stored whole', async () => {
   expect(selectPersonCount(phone.getState())).toBe(20000);
 });
 
-test("a compiler's own publish is not reported as another compiler's change", async () => {
+it("a compiler's own publish is not reported as another compiler's change", async () => {
   const phone = await startPhoneWithPublishedPerson();
   phone.dispatch(RENAME_TO_BAKER);
 
@@ -72,7 +72,7 @@ test("a compiler's own publish is not reported as another compiler's change", as
   expect(selectLastPullResult(phone.getState())).toBeNull();
 });
 
-test('a pull completes a publish whose response was lost', async () => {
+it('a pull completes a publish whose response was lost', async () => {
   const phone = await startCompilerPhone();
   phone.network.addFault(/^PUT .*standards$/, dropResponse);
   await expect(phone.dispatch(publishStandards({positionIds: ['position-1']}))).rejects.toThrow(
@@ -84,7 +84,7 @@ test('a pull completes a publish whose response was lost', async () => {
   expect(Object.values(phone.getState().positions)).toMatchObject([{title: 'Barista', origin: 'standard'}]);
 });
 
-test('a publish response that arrives after reconnecting does not withdraw the erased people', async () => {
+it('a publish response that arrives after reconnecting does not withdraw the erased people', async () => {
   const phone = await startPhoneWithPublishedPerson();
   await phone.setOnline(false);
   phone.dispatch(updatePerson(buildPerson({team: 'Harbour'})));
@@ -100,7 +100,7 @@ test('a publish response that arrives after reconnecting does not withdraw the e
   expect(selectUnpublishedChangeCount(phone.getState())).toBe(0);
 });
 
-test('discarding changes restores an edited position and a deleted person', async () => {
+it('discarding changes restores an edited position and a deleted person', async () => {
   const phone = await startPhoneWithPublishedPerson();
   phone.dispatch(RENAME_TO_BAKER);
   phone.dispatch(deletePerson({id: 'person-1'}));
@@ -112,7 +112,7 @@ test('discarding changes restores an edited position and a deleted person', asyn
   expect(selectUnpublishedChangeCount(phone.getState())).toBe(0);
 });
 
-test('an incremental pull in flight does not cancel the full pull of a discard', async () => {
+it('an incremental pull in flight does not cancel the full pull of a discard', async () => {
   const phone = await startPhoneWithPublishedPerson();
   phone.dispatch(RENAME_TO_BAKER);
   const heldResponse = phone.network.holdResponse(PULL_ROUTE);
@@ -126,7 +126,7 @@ test('an incremental pull in flight does not cancel the full pull of a discard',
   expect(phone.getState().positions['position-1'].title).toBe('Barista');
 });
 
-test('a withdrawn position and its people stay on the phone as local records', async () => {
+it('a withdrawn position and its people stay on the phone as local records', async () => {
   const phone = await startPhoneWithPublishedPerson();
 
   await phone.dispatchAndWait(withdrawStandard({collectionName: 'positions', id: 'position-1'}));
@@ -135,7 +135,7 @@ test('a withdrawn position and its people stay on the phone as local records', a
   expect(phone.getState().people['person-1']).toEqual(buildPerson());
 });
 
-test("a demoted compiler's unpublished changes are reverted, with a notice", async () => {
+it("a demoted compiler's unpublished changes are reverted, with a notice", async () => {
   const phone = await startPhoneWithPublishedPerson();
   phone.dispatch(RENAME_TO_BAKER);
   await api.setRole('evaluator', 'compiler');
@@ -148,7 +148,7 @@ test("a demoted compiler's unpublished changes are reverted, with a notice", asy
   expect(selectConnectionNotices(phone.getState())).toMatchObject([{type: 'demoted', count: 1}]);
 });
 
-test('moving evaluations leaves a submitted one with its local person', async () => {
+it('moving evaluations leaves a submitted one with its local person', async () => {
   await api.publishStandards({
     positions: [buildStandardPosition()],
     people: [buildStandardPerson({id: 'person-2'})],

@@ -9,7 +9,7 @@ import {signOut} from './accountThunks';
 
 const api = setUpTestApi();
 
-test('a phone without an account sends no request', async () => {
+it('a phone without an account sends no request', async () => {
   const phone = await startPhone(api, {...buildEvaluatedRecords(), isOnline: false});
 
   await phone.setOnline(true);
@@ -18,14 +18,14 @@ test('a phone without an account sends no request', async () => {
   expect(phone.network.requests).toEqual([]);
 });
 
-test('a keychain token without a stored account is cleared and never sent', async () => {
+it('a keychain token without a stored account is cleared and never sent', async () => {
   const phone = await startPhone(api, {token: TEST_LOGINS.evaluator.token});
 
   expect(await phone.platform.tokenStorage.readToken()).toBeNull();
   expect(phone.network.requests).toEqual([]);
 });
 
-test('the token is stored in the keychain only', async () => {
+it('the token is stored in the keychain only', async () => {
   const phone = await startPhone(api);
 
   await phone.signIn(TEST_LOGINS.evaluator);
@@ -36,7 +36,7 @@ test('the token is stored in the keychain only', async () => {
   );
 });
 
-test('launch refreshes the role and the join code', async () => {
+it('launch refreshes the role and the join code', async () => {
   await api.setRole('evaluator', 'compiler');
   const {workspace} = await api.fetchAsCompiler('POST', '/code');
 
@@ -45,7 +45,7 @@ test('launch refreshes the role and the join code', async () => {
   expect(selectWorkspace(phone.getState())).toMatchObject({role: 'compiler', code: workspace.code});
 });
 
-test('signing out revokes the token', async () => {
+it('signing out revokes the token', async () => {
   const phone = await startPhone(api, {role: 'evaluator'});
 
   await phone.dispatchAndWait(signOut());
@@ -53,7 +53,7 @@ test('signing out revokes the token', async () => {
   expect((await api.evaluator.sendRequest('GET', '/me')).status).toBe(401);
 });
 
-test('after a sign-out and a restart, the workspace and the queue remain', async () => {
+it('after a sign-out and a restart, the workspace and the queue remain', async () => {
   const phone = await startPhone(api, {role: 'evaluator', ...buildEvaluatedRecords(), isOnline: false});
   phone.dispatch(enqueueSubmits(['evaluation-1']));
 

@@ -43,22 +43,22 @@ describe.each([
     await phone.waitUntilIdle();
   });
 
-  test('returns a pending evaluation to complete', () => {
+  it('returns a pending evaluation to complete', () => {
     expect(phone.getState().syncQueue).toEqual({});
     expect(phone.getState().evaluations['evaluation-1']).toEqual(buildEvaluation());
   });
 
-  test('makes positions and evaluated people local', () => {
+  it('makes positions and evaluated people local', () => {
     expect(phone.getState().positions['position-1']).toEqual(buildPosition());
     expect(phone.getState().people['person-1']).toEqual(buildPerson());
   });
 
-  test('erases an unevaluated standard person from storage', () => {
+  it('erases an unevaluated standard person from storage', () => {
     expect(JSON.stringify(phone.platform.storage.getEntries())).not.toContain(UNEVALUATED_PERSON.name);
   });
 });
 
-test('an unreadable connection makes every person local and erases none', async () => {
+it('an unreadable connection makes every person local and erases none', async () => {
   const phone = await startPhoneWithPendingEvaluation('evaluator');
   await phone.platform.storage.setMany({connection: '{"account":'});
 
@@ -67,7 +67,7 @@ test('an unreadable connection makes every person local and erases none', async 
   expect(Object.values(phone.getState().people)).toEqual([buildPerson(), UNEVALUATED_PERSON]);
 });
 
-test('a compiler who deletes the workspace keeps every person', async () => {
+it('a compiler who deletes the workspace keeps every person', async () => {
   const phone = await startPhoneWithPendingEvaluation('compiler');
 
   await phone.dispatchAndWait(deleteWorkspace());
@@ -75,7 +75,7 @@ test('a compiler who deletes the workspace keeps every person', async () => {
   expect(phone.getState().people['person-2']).toEqual(UNEVALUATED_PERSON);
 });
 
-test('a compiler keeps every person when the response to the deletion is lost', async () => {
+it('a compiler keeps every person when the response to the deletion is lost', async () => {
   const phone = await startPhoneWithPendingEvaluation('compiler');
   phone.network.addFault(/^DELETE/, dropResponse);
   await expect(phone.dispatch(deleteWorkspace())).rejects.toMatchObject({code: 'timeout'});
@@ -85,7 +85,7 @@ test('a compiler keeps every person when the response to the deletion is lost', 
   expect(phone.getState().people['person-2']).toEqual(UNEVALUATED_PERSON);
 });
 
-test('a compiler keeps every person when the retry of a lost deletion gets a 401', async () => {
+it('a compiler keeps every person when the retry of a lost deletion gets a 401', async () => {
   const phone = await startPhoneWithPendingEvaluation('compiler');
   phone.network.addFault(/^DELETE/, dropResponse);
   await expect(phone.dispatch(deleteWorkspace())).rejects.toMatchObject({code: 'timeout'});
@@ -97,7 +97,7 @@ test('a compiler keeps every person when the retry of a lost deletion gets a 401
   expect(phone.getState().people['person-2']).toEqual(UNEVALUATED_PERSON);
 });
 
-test('leaving after a deletion that never arrived erases the unevaluated people', async () => {
+it('leaving after a deletion that never arrived erases the unevaluated people', async () => {
   await api.setRole('evaluator', 'compiler');
   const phone = await startPhoneWithPendingEvaluation('compiler');
   phone.network.addFault(/^DELETE/, dropRequest);
@@ -108,7 +108,7 @@ test('leaving after a deletion that never arrived erases the unevaluated people'
   expect(phone.getState().people['person-2']).toEqual({id: 'person-2', deleted: true});
 });
 
-test('an unknown join code leaves the connected workspace alone', async () => {
+it('an unknown join code leaves the connected workspace alone', async () => {
   const phone = await startPhone(api, {role: 'evaluator'});
 
   await expect(phone.dispatch(joinWorkspace('ZZZZZZZZ'))).rejects.toMatchObject({
@@ -118,7 +118,7 @@ test('an unknown join code leaves the connected workspace alone', async () => {
   expect(selectWorkspace(phone.getState()).id).toBe(api.workspace.id);
 });
 
-test('a refresh that started before a workspace was created does not disconnect it', async () => {
+it('a refresh that started before a workspace was created does not disconnect it', async () => {
   const phone = await startPhone(api, {role: 'evaluator'});
   const heldResponse = phone.network.holdResponse(/^GET \/me$/);
   const refresh = phone.dispatch(refreshAccount());

@@ -18,21 +18,21 @@ async function startClient(handleRequest) {
   return createApiClient({apiUrl: `http://127.0.0.1:${server.address().port}`});
 }
 
-test('the token is sent as a bearer header', async () => {
+it('the token is sent as a bearer header', async () => {
   const client = await startClient((request, response) => response.end(JSON.stringify(request.headers)));
   client.setToken('token-1');
 
   expect(await client.sendRequest({path: '/me'})).toMatchObject({authorization: 'Bearer token-1'});
 });
 
-test('a request without a response times out after 15 seconds', async () => {
+it('a request without a response times out after 15 seconds', async () => {
   const client = await startClient(() => jest.advanceTimersByTime(15000));
   jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask']});
 
   await expect(client.sendRequest({path: '/me'})).rejects.toMatchObject({code: 'timeout'});
 });
 
-test.each([
+it.each([
   ['an HTML page', 200, '<html></html>', 'network_error'],
   ['JSON from another service', 200, '{"status":"ok"}', 'network_error'],
   ["a proxy's 401", 401, 'Unauthorized', 'network_error'],
@@ -47,7 +47,7 @@ test.each([
   });
 });
 
-test('a 429 carries its Retry-After', async () => {
+it('a 429 carries its Retry-After', async () => {
   const client = await startClient((_request, response) =>
     response.writeHead(429, {'Retry-After': 42}).end(),
   );
@@ -58,6 +58,6 @@ test('a 429 carries its Retry-After', async () => {
   });
 });
 
-test('every error code has a message', () => {
+it('every error code has a message', () => {
   expect(Object.keys(englishErrors).sort()).toEqual([...API_ERROR_CODES].sort());
 });

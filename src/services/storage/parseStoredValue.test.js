@@ -2,11 +2,11 @@ import {evaluationSchema} from '@facetwise/domain/schemas/phoneRecords.js';
 import storedValues from './fixtures/storage-format-1.json';
 import {parseStoredValue} from './parseStoredValue';
 
-test.each(['', '{"id":"ana","na', '[]', '7', '{}'])('the text %j is unreadable', json => {
+it.each(['', '{"id":"ana","na', '[]', '7', '{}'])('the text %j is unreadable', json => {
   expect(parseStoredValue(json, 'people', 'ana')).toBeNull();
 });
 
-test.each([
+it.each([
   ['people/ana', '"id":"ana"', '"id":"li"'],
   ['people/ana', '"name":', '"nane":'],
   ['people/ana', '"employee"', '"emplo"'],
@@ -35,7 +35,7 @@ test.each([
   expect(parseStoredValue(json, ...key.split('/'))).toBeNull();
 });
 
-test.each(evaluationSchema.required)('a scored evaluation without %s is unreadable', fieldName => {
+it.each(evaluationSchema.required)('a scored evaluation without %s is unreadable', fieldName => {
   const json = JSON.stringify({...storedValues['evaluations/complete'], [fieldName]: undefined});
   expect(parseStoredValue(json, 'evaluations', 'complete')).toBeNull();
 });

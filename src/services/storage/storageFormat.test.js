@@ -10,17 +10,17 @@ beforeAll(async () => {
   state = (await launchStore(createFakeStorage(Object.fromEntries(entries)))).getState();
 });
 
-test('format 1 has no unreadable record', () => {
+it('format 1 has no unreadable record', () => {
   expect(state.storageStatus.unreadableRecordCount).toBe(0);
 });
 
-test.each(Object.entries(storedValues).filter(([key, value]) => key !== 'formatVersion' && value !== null))(
+it.each(Object.entries(storedValues).filter(([key, value]) => key !== 'formatVersion' && value !== null))(
   'format 1 keeps every field of %s',
   (key, expectedValue) => {
     expect(state).toHaveProperty(key.split('/'), expect.objectContaining(expectedValue));
   },
 );
 
-test('a record that format 1 removed stays removed', () => {
+it('a record that format 1 removed stays removed', () => {
   expect(state.evaluations).not.toHaveProperty('removed');
 });

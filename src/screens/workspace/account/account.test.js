@@ -18,7 +18,7 @@ async function requestCode(email) {
   await pressButton('Send code');
 }
 
-test('a first sign-in asks for a name and then for a workspace', async () => {
+it('a first sign-in asks for a name and then for a workspace', async () => {
   await openShareTab(api);
   await requestCode(' Ana@Northside.example ');
   await expectText('ana@northside.example');
@@ -30,7 +30,7 @@ test('a first sign-in asks for a name and then for a workspace', async () => {
   await expectText('No workspace yet');
 });
 
-test('a pasted code may contain other text', async () => {
+it('a pasted code may contain other text', async () => {
   await openShareTab(api);
   await requestCode(TEST_LOGINS.evaluator.email);
 
@@ -39,7 +39,7 @@ test('a pasted code may contain other text', async () => {
   await expectText('Your workspaces');
 });
 
-test('an incomplete address is refused without a request', async () => {
+it('an incomplete address is refused without a request', async () => {
   const {network} = await openShareTab(api);
 
   await requestCode('ana@northside');
@@ -48,7 +48,7 @@ test('an incomplete address is refused without a request', async () => {
   expect(network.requests).toEqual([]);
 });
 
-test('a wrong code is explained', async () => {
+it('a wrong code is explained', async () => {
   await openShareTab(api);
   await requestCode(TEST_LOGINS.evaluator.email);
 
@@ -57,7 +57,7 @@ test('a wrong code is explained', async () => {
   await expectText('That code is wrong or has expired.');
 });
 
-test('a new code can be requested after a minute', async () => {
+it('a new code can be requested after a minute', async () => {
   await openShareTab(api);
   jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask']});
   await requestCode(TEST_LOGINS.evaluator.email);
@@ -70,7 +70,7 @@ test('a new code can be requested after a minute', async () => {
   expect(api.sentEmails).toHaveLength(2);
 });
 
-test.each([
+it.each([
   ['a connection failure', dropRequest, "Can't connect, try again."],
   ['a timeout', dropResponse, /took too long/],
   ['a 429', createErrorFault(429, 'rate_limited'), /^Too many attempts/],
@@ -84,7 +84,7 @@ test.each([
   await expectText(expectedMessage);
 });
 
-test('the button is busy while the server is slow', async () => {
+it('the button is busy while the server is slow', async () => {
   const {network} = await openShareTab(api);
   const heldResponse = network.holdResponse(/request-code/);
   await pressButton('Sign in');
@@ -96,7 +96,7 @@ test('the button is busy while the server is slow', async () => {
   expect(screen.getByRole('button', {name: 'Send code'})).toBeBusy();
 });
 
-test('a 401 opens sign-in, which returns to the interrupted screen', async () => {
+it('a 401 opens sign-in, which returns to the interrupted screen', async () => {
   await openShareTab(api, {role: 'evaluator'});
   await api.expireSession('evaluator');
 
@@ -108,7 +108,7 @@ test('a 401 opens sign-in, which returns to the interrupted screen', async () =>
   await expectText('Standards are up to date');
 });
 
-test('signing out keeps the workspace on the phone', async () => {
+it('signing out keeps the workspace on the phone', async () => {
   await openShareTab(api, {role: 'evaluator'});
 
   await pressButton(/^Marcus Reed/);
@@ -119,7 +119,7 @@ test('signing out keeps the workspace on the phone', async () => {
   await expectText('Northside Stores');
 });
 
-test('deleting the account returns to the introduction', async () => {
+it('deleting the account returns to the introduction', async () => {
   await openShareTab(api, {role: 'evaluator'});
 
   await pressButton(/^Marcus Reed/);
@@ -129,7 +129,7 @@ test('deleting the account returns to the introduction', async () => {
   await expectText('Everything else works without an account.');
 });
 
-test('the only compiler is told why the account cannot be deleted', async () => {
+it('the only compiler is told why the account cannot be deleted', async () => {
   await openShareTab(api, {role: 'compiler'});
 
   await pressButton(/^Helen Park/);

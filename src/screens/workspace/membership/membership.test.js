@@ -37,7 +37,7 @@ async function chooseMemberAction(name, actionName, confirmLabel) {
   await pressSheetButton(confirmLabel);
 }
 
-test('joining pulls the standards at once', async () => {
+it('joining pulls the standards at once', async () => {
   const {code} = await createOtherWorkspace(api.compiler);
   await openWorkspaceDetails('evaluator');
 
@@ -46,7 +46,7 @@ test('joining pulls the standards at once', async () => {
   await expectText('1 new');
 });
 
-test('an unknown join code is explained', async () => {
+it('an unknown join code is explained', async () => {
   await openWorkspaceDetails('evaluator');
 
   await enterJoinCode('ZZZZZZZZ');
@@ -54,7 +54,7 @@ test('an unknown join code is explained', async () => {
   await expectText(/^No workspace has this code/);
 });
 
-test('an existing membership can be chosen', async () => {
+it('an existing membership can be chosen', async () => {
   await createOtherWorkspace(api.evaluator);
   await openWorkspaceDetails('evaluator');
 
@@ -65,7 +65,7 @@ test('an existing membership can be chosen', async () => {
   await expectText('1 new');
 });
 
-test('the creator of a workspace is its compiler', async () => {
+it('the creator of a workspace is its compiler', async () => {
   await openWorkspaceDetails('evaluator');
 
   await pressButton(/^Switch workspace/);
@@ -76,7 +76,7 @@ test('the creator of a workspace is its compiler', async () => {
   await expectText('You are a compiler');
 });
 
-test('the invitation holds the code', async () => {
+it('the invitation holds the code', async () => {
   const {platform} = await openWorkspaceDetails('compiler');
 
   await pressButton('Share the code');
@@ -84,7 +84,7 @@ test('the invitation holds the code', async () => {
   expect(platform.sharing.sharedTexts).toEqual([expect.stringContaining(api.workspace.code)]);
 });
 
-test('a new code replaces the shown one', async () => {
+it('a new code replaces the shown one', async () => {
   await openWorkspaceDetails('compiler');
 
   await pressButton(/^New code/);
@@ -94,7 +94,7 @@ test('a new code replaces the shown one', async () => {
   await expectText((await api.compiler.fetchBody('GET', '/me')).workspaces[0].code);
 });
 
-test('a compiler promotes a member', async () => {
+it('a compiler promotes a member', async () => {
   await openWorkspaceDetails('compiler');
 
   await chooseMemberAction('Marcus Reed', 'Make compiler', 'Change role');
@@ -102,7 +102,7 @@ test('a compiler promotes a member', async () => {
   await waitFor(() => expect(screen.getAllByText('Compiler')).toHaveLength(2));
 });
 
-test('a compiler removes a member', async () => {
+it('a compiler removes a member', async () => {
   await openWorkspaceDetails('compiler');
 
   await chooseMemberAction('Marcus Reed', 'Remove from workspace', 'Remove');
@@ -110,7 +110,7 @@ test('a compiler removes a member', async () => {
   await expectText('1 member');
 });
 
-test('the only compiler cannot be demoted', async () => {
+it('the only compiler cannot be demoted', async () => {
   await openWorkspaceDetails('compiler');
 
   await chooseMemberAction('Helen Park', 'Make evaluator', 'Change role');
@@ -118,7 +118,7 @@ test('the only compiler cannot be demoted', async () => {
   await expectText(/^A workspace needs a compiler/);
 });
 
-test('the member list can be retried after a failure', async () => {
+it('the member list can be retried after a failure', async () => {
   const {network} = await openWorkspaceDetails('compiler');
   network.addFault(/members/, dropRequest);
 
@@ -128,7 +128,7 @@ test('the member list can be retried after a failure', async () => {
   await expectText('2 members');
 });
 
-test('leaving returns to the Share tab without a workspace', async () => {
+it('leaving returns to the Share tab without a workspace', async () => {
   await openWorkspaceDetails('evaluator');
 
   await pressButton(/^Leave workspace/);
@@ -137,7 +137,7 @@ test('leaving returns to the Share tab without a workspace', async () => {
   await expectText('Choose a workspace');
 });
 
-test('deleting the workspace requires typing its name', async () => {
+it('deleting the workspace requires typing its name', async () => {
   await openWorkspaceDetails('compiler');
   await pressButton(/^Delete workspace/);
   await pressButton('Delete');
@@ -150,7 +150,7 @@ test('deleting the workspace requires typing its name', async () => {
   expect((await api.compiler.fetchBody('GET', '/me')).workspaces).toEqual([]);
 });
 
-test('a removed member is told at launch', async () => {
+it('a removed member is told at launch', async () => {
   await api.fetchAsCompiler('DELETE', `/members/${api.accounts.evaluator.userId}`);
 
   await openShareTab(api, {role: 'evaluator'});

@@ -23,7 +23,7 @@ async function publishChoices() {
   await pressSheetButton('Publish now');
 }
 
-test('acceptance 11: a published position reaches an evaluator, who cannot rename it', async () => {
+it('acceptance 11: a published position reaches an evaluator, who cannot rename it', async () => {
   await openPublishScreen();
   await pressCheckbox(/^Barista/);
   await publishChoices();
@@ -41,7 +41,7 @@ test('acceptance 11: a published position reaches an evaluator, who cannot renam
   expect(screen.queryByRole('button', {name: /Rename/})).not.toBeOnTheScreen();
 });
 
-test('choosing a person includes their position', async () => {
+it('choosing a person includes their position', async () => {
   await openPublishScreen();
 
   await pressTab('People');
@@ -50,7 +50,7 @@ test('choosing a person includes their position', async () => {
   await expectText('1 position · 1 person');
 });
 
-test('the current period can be published alone', async () => {
+it('the current period can be published alone', async () => {
   await openPublishScreen();
 
   await pressButton(/^Current period/);
@@ -66,7 +66,7 @@ test('the current period can be published alone', async () => {
   });
 });
 
-test('a title that the workspace already has is explained', async () => {
+it('a title that the workspace already has is explained', async () => {
   await api.publishStandards({positions: [buildStandardPosition({id: 'position-2'})]});
   await openPublishScreen();
 
@@ -76,7 +76,7 @@ test('a title that the workspace already has is explained', async () => {
   await expectText(/^The workspace already has a position or facet/);
 });
 
-test('a 403 says that only a compiler can publish', async () => {
+it('a 403 says that only a compiler can publish', async () => {
   await openPublishScreen();
   await api.setRole('evaluator', 'compiler');
   await api.setRole('compiler', 'evaluator');
@@ -87,7 +87,7 @@ test('a 403 says that only a compiler can publish', async () => {
   await expectText(/^Only a compiler can do this/);
 });
 
-test('a withdrawn position can be chosen again', async () => {
+it('a withdrawn position can be chosen again', async () => {
   await api.publishStandards({positions: [buildStandardPosition()]});
   await openPublishScreen({positions: [buildPosition({origin: 'standard'})]});
 
@@ -97,7 +97,7 @@ test('a withdrawn position can be chosen again', async () => {
   expect(await screen.findByRole('checkbox', {name: /^Barista/})).not.toBeChecked();
 });
 
-test('unpublished changes are listed until they are discarded', async () => {
+it('unpublished changes are listed until they are discarded', async () => {
   await api.publishStandards({positions: [buildStandardPosition()]});
   await openPublishScreen({
     positions: [buildPosition({title: 'Baker', origin: 'standard', hasUnpublishedChanges: true})],

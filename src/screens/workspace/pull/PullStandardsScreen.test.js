@@ -22,7 +22,7 @@ async function pullStandards(options) {
   return phone;
 }
 
-test('an offline pull is pending until the connection returns', async () => {
+it('an offline pull is pending until the connection returns', async () => {
   const {platform} = await pullStandards({isOnline: false});
   await expectText('Pending');
 
@@ -31,7 +31,7 @@ test('an offline pull is pending until the connection returns', async () => {
   await expectText('Standards are up to date');
 });
 
-test('an evaluator with no people can pull from the People list', async () => {
+it('an evaluator with no people can pull from the People list', async () => {
   await openShareTab(api, {role: 'evaluator'});
   await pressTab('Evaluator');
 
@@ -41,7 +41,7 @@ test('an evaluator with no people can pull from the People list', async () => {
   await expectText('Ana Ribeiro');
 });
 
-test('an evaluator can pull a missing profile from the Rating screen', async () => {
+it('an evaluator can pull a missing profile from the Rating screen', async () => {
   await openShareTab(api, {
     role: 'evaluator',
     positions: [buildPosition({id: 'standard-position', origin: 'standard', profile: []})],
@@ -55,7 +55,7 @@ test('an evaluator can pull a missing profile from the Rating screen', async () 
   await expectText('0 of 2 rated');
 });
 
-test('one tap removes a renamed position that was never used', async () => {
+it('one tap removes a renamed position that was never used', async () => {
   await pullStandards({positions: [buildPosition()]});
   await expectText('Barista (local)');
 
@@ -64,14 +64,14 @@ test('one tap removes a renamed position that was never used', async () => {
   expect(screen.queryByText('Barista (local)')).not.toBeOnTheScreen();
 });
 
-test('a renamed position that has a person is not offered for removal', async () => {
+it('a renamed position that has a person is not offered for removal', async () => {
   await pullStandards({positions: [buildPosition()], people: [buildPerson()]});
 
   await expectText('Barista (local)');
   expect(screen.queryByRole('button', {name: /^Remove/})).not.toBeOnTheScreen();
 });
 
-test("a local person's evaluations move to the standard namesake", async () => {
+it("a local person's evaluations move to the standard namesake", async () => {
   await pullStandards(buildEvaluatedRecords());
 
   await pressButton('Move 1 evaluation');
@@ -84,7 +84,7 @@ test("a local person's evaluations move to the standard namesake", async () => {
   expect(personRow.getByText('76.0')).toBeOnTheScreen();
 });
 
-test('an item that another compiler also changed is named', async () => {
+it('an item that another compiler also changed is named', async () => {
   const changedPosition = buildPosition({
     id: 'standard-position',
     title: 'Baker',

@@ -27,7 +27,7 @@ function storeSubmission(submission) {
   return api.evaluator.fetchBody('POST', `/workspaces/${api.workspace.id}/evaluations`, submission);
 }
 
-test('acceptance 10: an offline submit is Pending, then submitted and read-only', async () => {
+it('acceptance 10: an offline submit is Pending, then submitted and read-only', async () => {
   const {platform} = await openShareTab(api, {
     role: 'evaluator',
     ...buildEvaluatedRecords(),
@@ -48,7 +48,7 @@ test('acceptance 10: an offline submit is Pending, then submitted and read-only'
   expect(screen.queryByRole('button', {name: /^(Correct|Delete|Submit)$/})).not.toBeOnTheScreen();
 });
 
-test('only the checked evaluations are submitted', async () => {
+it('only the checked evaluations are submitted', async () => {
   await openSubmitScreen(3);
 
   fireEvent.press(screen.getAllByRole('checkbox')[0]);
@@ -58,7 +58,7 @@ test('only the checked evaluations are submitted', async () => {
   expect(await api.listEvaluations()).toHaveLength(2);
 });
 
-test('the sync bar counts the evaluations that wait for a connection', async () => {
+it('the sync bar counts the evaluations that wait for a connection', async () => {
   await openSubmitScreen(2, {isOnline: false});
 
   await submitSelection();
@@ -68,7 +68,7 @@ test('the sync bar counts the evaluations that wait for a connection', async () 
   await expectText('Offline. 2 evaluations will be sent later.');
 });
 
-test('Retry sends a failed entry before its backoff ends', async () => {
+it('Retry sends a failed entry before its backoff ends', async () => {
   const {network} = await openSubmitScreen(1);
   network.addFault(/evaluations$/, createErrorFault(429, 'rate_limited', {'retry-after': '300'}));
   await submitSelection();
@@ -79,7 +79,7 @@ test('Retry sends a failed entry before its backoff ends', async () => {
   await expectText('Nothing left to submit');
 });
 
-test('the evaluation of an erased person is rejected with the reason', async () => {
+it('the evaluation of an erased person is rejected with the reason', async () => {
   await storeSubmission(buildSubmission({id: 'earlier-evaluation'}));
   await api.fetchAsCompiler('DELETE', '/people/person-1');
   await openSubmitScreen(1);
@@ -89,7 +89,7 @@ test('the evaluation of an erased person is rejected with the reason', async () 
   await expectText(/^A compiler erased this person/);
 });
 
-test('an adopted version is shown with the score that it replaced', async () => {
+it('an adopted version is shown with the score that it replaced', async () => {
   await storeSubmission(buildScoredSubmission(60));
   await openSubmitScreen(1);
 
