@@ -17,7 +17,7 @@ const TEXT_PAIRS = [
   ),
   ...listPairs(['textPrimary', 'textSecondary', 'primaryText'], ['primaryTint']),
   ...listPairs(['onAccent'], ACCENT_NAMES),
-  ...listPairs(['textPrimary'], [...ACCENT_NAMES.map(name => `${name}Tint`), 'errorTint']),
+  ...listPairs(['textPrimary'], [...ACCENT_NAMES.map(name => `${name}Tint`), 'warningTint', 'errorTint']),
   ...[BUTTON_VARIANTS, CHIP_TONES, BANNER_TONES, NOTICE_TONES].flatMap(Object.values),
 ];
 

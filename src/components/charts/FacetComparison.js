@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getSeriesColor} from '../../constants/colors';
+import {SPACING} from '../../constants/sizes';
 import {COMPACT_MAX_FONT_SCALE} from '../../constants/typography';
 import {useFormatters} from '../../hooks/useFormatters';
 import {Column} from '../layout/Column';
@@ -19,37 +20,39 @@ export function FacetComparison({facet, seriesNames, chip}) {
   const weightsText = [...new Set(entries.map(entry => entry.weight))].join(' / ');
 
   return (
-    <Column gap="sm">
-      <Row gap="sm" justify="space-between" isWrapping>
-        <AppText variant="label">
-          {facet.facetName}
-          <InlineDetail text={t('common.weight', {weight: weightsText})} />
-        </AppText>
-        {chip}
-      </Row>
-      {entries.map(({seriesIndex, value}) => (
-        <Row
-          key={seriesIndex}
-          gap="sm"
-          accessible
-          aria-label={`${facet.facetName}, ${seriesNames[seriesIndex]}, ${formatPercentage(value)}`}
-        >
-          <Caption numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.name}>
-            {seriesNames[seriesIndex]}
-          </Caption>
-          <View style={styles.bar}>
-            <ProgressBar percentage={value} color={getSeriesColor(seriesIndex)} />
-          </View>
-          <AppText
-            variant="control"
-            align="right"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            style={styles.value}
-          >
-            {formatPercentage(value)}
+    <Column gap="sm" style={styles.facet}>
+      <Column gap="xs">
+        <Row gap="sm" justify="space-between" isWrapping>
+          <AppText variant="label">
+            {facet.facetName}
+            <InlineDetail text={t('common.weight', {weight: weightsText})} />
           </AppText>
+          {chip}
         </Row>
-      ))}
+        {entries.map(({seriesIndex, value}) => (
+          <Row
+            key={seriesIndex}
+            gap="sm"
+            accessible
+            aria-label={`${facet.facetName}, ${seriesNames[seriesIndex]}, ${formatPercentage(value)}`}
+          >
+            <Caption numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.name}>
+              {seriesNames[seriesIndex]}
+            </Caption>
+            <View style={styles.bar}>
+              <ProgressBar percentage={value} color={getSeriesColor(seriesIndex)} />
+            </View>
+            <AppText
+              variant="control"
+              align="right"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              style={styles.value}
+            >
+              {formatPercentage(value)}
+            </AppText>
+          </Row>
+        ))}
+      </Column>
       {entries.map(({seriesIndex, note}) => (
         <NoteText key={seriesIndex} heading={seriesNames[seriesIndex]} note={note} />
       ))}
@@ -58,6 +61,7 @@ export function FacetComparison({facet, seriesNames, chip}) {
 }
 
 const styles = StyleSheet.create({
+  facet: {marginBottom: SPACING.xs},
   name: {width: '28%'},
   bar: {flex: 1},
   value: {minWidth: 40},

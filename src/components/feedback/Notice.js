@@ -9,7 +9,7 @@ import {Icon} from '../text/Icon';
 export const NOTICE_TONES = {
   neutral: {background: 'input', foreground: 'textSecondary', defaultIcon: 'information-outline'},
   info: {background: 'primaryTint', foreground: 'primaryText', defaultIcon: 'information-outline'},
-  warning: {background: 'yellowTint', foreground: 'textPrimary', defaultIcon: 'alert-outline'},
+  warning: {background: 'warningTint', foreground: 'warningText', defaultIcon: 'alert-outline'},
   error: {background: 'errorTint', foreground: 'errorText', defaultIcon: 'alert-circle-outline'},
 };
 

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../constants/sizes';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useStyles} from '../../hooks/useStyles';
 import {ButtonRow} from '../buttons/ButtonRow';
 import {Caption} from '../text/Caption';
@@ -9,8 +10,10 @@ import {Caption} from '../text/Caption';
 export function Footer({hint, children}) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  // The keyboard covers the home indicator, so a footer above it needs no inset.
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   return (
-    <View style={[styles.footer, {paddingBottom: insets.bottom + SPACING.md}]}>
+    <View style={[styles.footer, {paddingBottom: bottomInset + SPACING.md}]}>
       {hint ? (
         <Caption align="center" aria-live="polite">
           {hint}

@@ -10,8 +10,8 @@ const MAX_LINE_COUNT = 3;
 
 /**
  * From left to right: `leading`, the title block, `chip`, `trailing`, a chevron and `accessory`, which is a separate
- * control. `chip` moves under the title in a compact layout or with `isChipBelow`. With `onPress` the row is a
- * Touchable, labelled with its title and subtitle unless `label` is given.
+ * control. `chip` moves under the title in a compact layout or with `isChipBelow`, and `trailing` in a single-column
+ * layout. With `onPress` the row is a Touchable, labelled with its title and subtitle unless `label` is given.
  */
 export function ListRow({
   leading,
@@ -27,8 +27,10 @@ export function ListRow({
   children,
   ...touchableProps
 }) {
-  const {isCompact} = useTheme();
+  const {isCompact, isSingleColumn} = useTheme();
   const isChipInline = !isChipBelow && !isCompact;
+  const stackedChip = !isChipInline && chip;
+  const stackedTrailing = isSingleColumn && trailing;
   const content = (
     <>
       {leading}
@@ -40,14 +42,15 @@ export function ListRow({
         maxLineCount={MAX_LINE_COUNT}
       >
         {children}
-        {chip && !isChipInline && (
-          <Row gap="xs" isWrapping style={styles.chipRow}>
-            {chip}
+        {(stackedChip || stackedTrailing) && (
+          <Row gap="sm" isWrapping style={styles.stackedRow}>
+            {stackedTrailing}
+            {stackedChip}
           </Row>
         )}
       </TitleBlock>
       {isChipInline && chip}
-      {trailing}
+      {!isSingleColumn && trailing}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={20} />
@@ -79,6 +82,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  chipRow: {marginTop: SPACING.xs},
+  stackedRow: {marginTop: SPACING.xs},
   chevron: {marginHorizontal: -SPACING.xs},
 });

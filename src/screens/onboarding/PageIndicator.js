@@ -19,7 +19,7 @@ export function PageIndicator({pageIndex, pageCount}) {
 
 function createStyles({colors}) {
   return StyleSheet.create({
-    row: {paddingBottom: SPACING.xl},
+    row: {paddingTop: SPACING.sm, paddingBottom: SPACING.xl},
     dot: {width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.round, backgroundColor: colors.track},
     currentDot: {width: SPACING.xl, backgroundColor: colors.primaryText},
   });

@@ -13,6 +13,7 @@ import {ScoreText} from '../../../components/text/ScoreText';
 import {HEADER_BORDER_WIDTH, SPACING} from '../../../constants/sizes';
 import {COMPACT_MAX_FONT_SCALE} from '../../../constants/typography';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useStyles} from '../../../hooks/useStyles';
 import {useTheme} from '../../../hooks/useTheme';
 import {DraggedRatingContext} from './DraggedRatingProvider';
@@ -26,6 +27,13 @@ export function LiveScore({profile, fields, isPeriodExpanded, onPeriodPress}) {
   const {isCompact} = useTheme();
   const styles = useStyles(createStyles);
   const draggedRating = useContext(DraggedRatingContext);
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  // With the keyboard open, a small screen has no height for both this panel and the note.
+  if (isKeyboardVisible) {
+    return null;
+  }
+
   const ratings = draggedRating
     ? upsertRating(fields.ratings, draggedRating.facetId, draggedRating)
     : fields.ratings;

@@ -11,6 +11,7 @@ import {joinDetails} from '../../../components/text/joinDetails';
 import {Statistic} from '../../../components/text/Statistic';
 import {SPACING} from '../../../constants/sizes';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {useTheme} from '../../../hooks/useTheme';
 import {selectEvaluationStatus} from '../../../redux/selectors/evaluationSelectors';
 import {formatAuthor} from '../formatAuthor';
 
@@ -25,6 +26,7 @@ function getChangeColor(scoreChange) {
 export function ScoreCard({evaluation, insights: {change, ranking, employeeAverage}}) {
   const {t} = useTranslation();
   const {formatDate, formatScore, formatScoreChange} = useFormatters();
+  const {isCompact} = useTheme();
   const status = useSelector(state => selectEvaluationStatus(state, evaluation));
   const hasRank = ranking !== null && ranking.personCount > 1;
 
@@ -41,7 +43,7 @@ export function ScoreCard({evaluation, insights: {change, ranking, employeeAvera
         <StatusChip status={status} />
       </Row>
       <ScoreGauge score={evaluation.score} />
-      <Row gap="none" align="flex-start" style={styles.statistics}>
+      <Row gap="none" align="flex-start" style={isCompact && styles.compactStatistics}>
         {change && (
           <Statistic
             valueText={formatScoreChange(change.scoreChange)}
@@ -66,5 +68,5 @@ export function ScoreCard({evaluation, insights: {change, ranking, employeeAvera
 const styles = StyleSheet.create({
   details: {flex: 1},
   // Three labels need the card's padding too on a narrow screen.
-  statistics: {marginHorizontal: -SPACING.md},
+  compactStatistics: {marginHorizontal: -SPACING.md},
 });

@@ -23,7 +23,7 @@ function ComparisonRow({name, localText, fileText, label, ...textProps}) {
     style: styles.weight,
   };
   return (
-    <Row gap="xs" accessible aria-label={label}>
+    <Row gap="none" accessible aria-label={label}>
       <AppText {...textProps} style={styles.name}>
         {name}
       </AppText>
@@ -74,6 +74,6 @@ export function WeightComparison({conflict: {positionId, localProfile, fileProfi
 
 const styles = StyleSheet.create({
   table: {paddingVertical: SPACING.md},
-  name: {flex: 2},
-  weight: {flex: 1},
+  name: {flex: 1},
+  weight: {width: '21%'},
 });

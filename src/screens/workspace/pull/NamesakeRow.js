@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {LinkButton} from '../../../components/buttons/LinkButton';
 import {Avatar} from '../../../components/cards/Avatar';
@@ -7,6 +8,7 @@ import {Row} from '../../../components/layout/Row';
 import {ListRow} from '../../../components/lists/ListRow';
 import {ConfirmationSheet} from '../../../components/sheets/ConfirmationSheet';
 import {Caption} from '../../../components/text/Caption';
+import {SPACING} from '../../../constants/sizes';
 import {useOpenSheet} from '../../../hooks/useOpenSheet';
 import {moveEvaluations} from '../../../redux/slices/standardsSlice';
 import {usePersonDetails} from '../usePersonDetails';
@@ -38,11 +40,20 @@ export function NamesakeRow({localPerson, standardPerson, evaluationCount}) {
 
   return (
     <ListRow leading={<Avatar name={standardPerson.name} />} title={standardPerson.name}>
-      <Caption>{t('sync.pull.namesakes.local', {details: getPersonDetails(localPerson)})}</Caption>
-      <Caption>{t('sync.pull.namesakes.standard', {details: getPersonDetails(standardPerson)})}</Caption>
-      <Row>
+      <Caption numberOfLines={3}>
+        {t('sync.pull.namesakes.local', {details: getPersonDetails(localPerson)})}
+      </Caption>
+      <Caption numberOfLines={3}>
+        {t('sync.pull.namesakes.standard', {details: getPersonDetails(standardPerson)})}
+      </Caption>
+      <Row style={styles.action}>
         <LinkButton label={actionLabel} trailingIcon="chevron-right" onPress={confirmMove} />
       </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // The link's touch target extends into the row's padding.
+  action: {marginBottom: -SPACING.md},
+});
