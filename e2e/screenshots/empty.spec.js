@@ -1,4 +1,5 @@
 const {describeVariants, test} = require('./support/fixtures');
+const {updateEntries} = require('./support/phoneStorage');
 
 async function launchNewInstall(launchApp) {
   const phone = await launchApp({hasSampleData: false});
@@ -39,5 +40,20 @@ describeVariants(() => {
     await phone.captureState('export-evaluations');
     await phone.openTab('files.export.profiles.tab');
     await phone.captureState('export-profiles');
+  });
+
+  test('workspace without evaluations', async ({launchAppAs}) => {
+    const phone = await launchAppAs('evaluator', {hasSampleData: false});
+    await phone.pressButtons('sync.submit.title');
+    await phone.captureState('submit', 'sync.submit.emptyTitle');
+  });
+
+  test('all positions deleted', async ({launchApp}) => {
+    const phone = await launchNewInstall(launchApp);
+    await updateEntries(phone.page, (json, key) =>
+      key.startsWith('positions/') ? JSON.stringify({...JSON.parse(json), deleted: true}) : json,
+    );
+    await phone.page.reload();
+    await phone.captureState('no-positions', 'profiler.positions.emptyTitle');
   });
 });

@@ -10,8 +10,9 @@ describeVariants(() => {
     await phone.chooseOption(/^Downtown/);
     await phone.pressButtons('evaluator.people.progress.notStarted');
     await phone.captureState('people-filtered');
+    await phone.pressButtons('evaluator.people.progress.notStarted');
     await phone.fillSearch('Zacharias');
-    await phone.capturePages('people-no-match', 'common.search.noMatchTitle');
+    await phone.captureState('people-no-match', 'common.search.noMatchTitle');
   });
 
   test('person form', async ({launchApp}) => {
@@ -54,5 +55,8 @@ describeVariants(() => {
     await phone.openPerson('Daniel Okafor');
     await phone.pressButtons('results.history.newEvaluation');
     await phone.captureState('interview', 'evaluator.rating.remaining');
+    await phone.pressButtons('evaluator.rating.addNote');
+    await phone.fillField('evaluator.rating.noteOn', 'Gave two examples from his last job.');
+    await phone.captureState('interview-note');
   });
 });

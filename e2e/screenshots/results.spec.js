@@ -1,5 +1,12 @@
 const {describeVariants, test} = require('./support/fixtures');
 
+async function openRanking(launchApp) {
+  const phone = await launchApp();
+  await phone.openPerson('Ana Ribeiro');
+  await phone.pressButtons('common.moreActions', 'results.ranking.open');
+  return phone;
+}
+
 describeVariants(() => {
   test('history and result', async ({launchApp}) => {
     const phone = await launchApp();
@@ -32,9 +39,7 @@ describeVariants(() => {
   });
 
   test('ranking', async ({launchApp}) => {
-    const phone = await launchApp();
-    await phone.openPerson('Ana Ribeiro');
-    await phone.pressButtons('common.moreActions', 'results.ranking.open');
+    const phone = await openRanking(launchApp);
     await phone.captureState('ranking', 'results.ranking.latestOnly');
     await phone.pressButtons('results.ranking.dateRange');
     await phone.captureState('ranking-date-range');
@@ -49,5 +54,16 @@ describeVariants(() => {
     await phone.pressControl('checkbox', /Priya Nair/);
     await phone.pressButtons('results.compare.title');
     await phone.captureState('compare-three', 'results.byFacet');
+    await phone.goBack();
+    await phone.pressControl('checkbox', /Tom Walsh/);
+    await phone.captureState('error-toast', 'results.compare.limitReached');
+  });
+
+  test('reversed date range', async ({launchApp}) => {
+    const phone = await openRanking(launchApp);
+    await phone.pressButtons('results.ranking.dateRange');
+    await phone.getControl('combobox', /year/).selectOption(String(new Date().getFullYear() + 1));
+    await phone.pressButtons('common.done');
+    await phone.captureState('ranking-no-match', 'results.ranking.reversedRange');
   });
 });

@@ -35,4 +35,18 @@ describeVariants(() => {
     await phone.pressButtons('roster.importPeople');
     await phone.captureState('imported', 'files.success.importTitle');
   });
+
+  test('imported person in an unprofiled position', async ({launchApp}) => {
+    const phone = await openImport(launchApp);
+    await phone.pressButtons('roster.paste.title');
+    await phone.fillField('roster.paste.label', 'Name\tPosition\nJamal Wright\tBarista');
+    await phone.pressButtons('common.continue', 'roster.importPeople');
+    await phone.captureState('imported-unprofiled', 'files.success.importTitle');
+    await phone.page.reload();
+    await phone.openPerson('Jamal Wright');
+    await phone.pressButtons('results.history.newEvaluation');
+    await phone.captureState('rating-unprofiled', 'evaluator.rating.noProfileTitle');
+    await phone.pressButtons('common.back', 'common.back');
+    await phone.captureState('people-unprofiled');
+  });
 });

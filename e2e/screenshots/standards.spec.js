@@ -1,5 +1,16 @@
 const {describeVariants, test} = require('./support/fixtures');
 
+async function publishTeamChange(api, personName) {
+  const path = `${api.workspacePath}/standards`;
+  const {people} = await api.fetchAs('compiler', 'GET', path);
+  const person = people.find(({name}) => name.startsWith(personName));
+  await api.fetchAs('compiler', 'PUT', path, {
+    positions: [],
+    facets: [],
+    people: [{...person, team: 'Airport'}],
+  });
+}
+
 describeVariants(() => {
   test('pull', async ({launchAppAs}) => {
     const phone = await launchAppAs('evaluator');
@@ -51,7 +62,7 @@ describeVariants(() => {
     await phone.captureState('publish-offline', 'apiErrors.network_error');
   });
 
-  test('unpublished changes', async ({launchAppAs}) => {
+  test('unpublished changes', async ({api, launchAppAs}) => {
     const phone = await launchAppAs('compiler');
     await phone.openPerson('Amara Okafor');
     await phone.pressButtons('evaluator.personForm.editTitle');
@@ -64,5 +75,11 @@ describeVariants(() => {
     await phone.captureState('publish-changes', 'sync.publish.notPublished');
     await phone.pressButtons('sync.discard.title');
     await phone.captureState('discard-confirmation');
+    await phone.closeSheet('common.cancel');
+
+    await publishTeamChange(api, 'Amara Okafor');
+    await phone.pressButtons('common.back', 'sync.pull.title');
+    await phone.getText('sync.pull.conflicts.message').scrollIntoViewIfNeeded();
+    await phone.captureState('pull-conflict');
   });
 });

@@ -64,4 +64,11 @@ describeVariants(() => {
     await phone.pressButtons('common.moreActions');
     await phone.captureState('result-read-only', 'results.result.readOnly.submitted');
   });
+
+  test('one evaluation', async ({launchAppAs}) => {
+    const phone = await launchAppAs('evaluator');
+    await phone.openPerson('Ana Ribeiro');
+    await phone.pressButtons(/82[.,]3$/);
+    await phone.captureState('result-ready', 'sync.submit.action');
+  });
 });

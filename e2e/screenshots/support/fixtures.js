@@ -2,20 +2,11 @@ const path = require('node:path');
 const {test: phoneTest} = require('../../support/fixtures');
 const {lengthenNames} = require('./lengthenNames');
 const {Phone} = require('./Phone');
-const {readEntries, writeEntries, writeToken} = require('./phoneStorage');
+const {updateEntries, writeEntries, writeToken} = require('./phoneStorage');
 const {startSampleApi} = require('./startSampleApi');
 const {VARIANTS} = require('./variants');
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../build/screenshots');
-
-async function lengthenStoredNames(page) {
-  const entries = await readEntries(page);
-  for (const key of Object.keys(entries)) {
-    entries[key] = await lengthenNames(entries[key]);
-  }
-  await writeEntries(page, entries);
-  await page.reload();
-}
 
 const test = phoneTest.extend({
   variantName: ['light', {option: true}],
@@ -29,7 +20,8 @@ const test = phoneTest.extend({
     await provideFixture(async ({hasSampleData = true, ...options} = {}) => {
       const page = await openPhone({hasSampleData, reducedMotion: 'reduce', ...contextOptions, ...options});
       if (hasSampleData && hasLongNames) {
-        await lengthenStoredNames(page);
+        await updateEntries(page, lengthenNames);
+        await page.reload();
       }
       return new Phone({
         page,
@@ -45,10 +37,13 @@ const test = phoneTest.extend({
     await api.stopServer();
   },
 
-  /** `launchAppAs(role, options)` returns a Phone on the Share tab that has pulled the sample workspace. */
+  /** `launchAppAs(role)` returns a Phone on the Share tab that has pulled the sample workspace. */
   async launchAppAs({api, launchApp}, provideFixture) {
-    await provideFixture(async (role, options) => {
-      const phone = await launchApp({apiUrl: api.url, ...options});
+    await provideFixture(async (role, {hasSampleData = true} = {}) => {
+      const phone = await launchApp({apiUrl: api.url, hasSampleData});
+      if (!hasSampleData) {
+        await phone.pressButtons('settings.onboarding.skip');
+      }
       await writeEntries(phone.page, {connection: JSON.stringify(await api.fetchConnection(role))});
       await writeToken(phone.page, api.logins[role].token);
       await phone.page.reload();

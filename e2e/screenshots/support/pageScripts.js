@@ -21,11 +21,12 @@ async function waitUntilIdle(idleDurationMs) {
 
 /** Scrolls the view at the centre of the window down by its height. Returns false if it was at its end. */
 function scrollToNextPage() {
+  const MIN_SCROLL_DISTANCE = 16;
   const elements = document.elementsFromPoint(window.innerWidth / 2, window.innerHeight / 2);
   const [topElement] = elements;
   const scrollView = elements
     .filter(element => element.contains(topElement) && getComputedStyle(element).overflowY === 'auto')
-    .find(element => Math.ceil(element.scrollTop) + element.clientHeight < element.scrollHeight);
+    .find(element => element.scrollHeight - element.clientHeight - element.scrollTop > MIN_SCROLL_DISTANCE);
   if (!scrollView) {
     return false;
   }

@@ -22,13 +22,18 @@ async function mergeEntries({databaseName, storeName, newEntries}) {
   return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
 }
 
-/** `newEntries` holds JSON texts by storage key. The app reads them at its next launch. */
+/** Stores `newEntries`, JSON texts by key, for the app's next launch. Resolves to all stored entries. */
 function writeEntries(page, newEntries) {
   return page.evaluate(mergeEntries, {databaseName: DATABASE_NAME, storeName: STORE_NAME, newEntries});
 }
 
-function readEntries(page) {
-  return writeEntries(page, {});
+/** Replaces each stored JSON text with the awaited result of `updateJson(json, key)`. */
+async function updateEntries(page, updateJson) {
+  const entries = await writeEntries(page, {});
+  for (const [key, json] of Object.entries(entries)) {
+    entries[key] = await updateJson(json, key);
+  }
+  await writeEntries(page, entries);
 }
 
 function writeToken(page, token) {
@@ -56,4 +61,4 @@ function suspendReads(page) {
   });
 }
 
-module.exports = {failReads, failWrites, readEntries, suspendReads, writeEntries, writeToken};
+module.exports = {failReads, failWrites, suspendReads, updateEntries, writeEntries, writeToken};

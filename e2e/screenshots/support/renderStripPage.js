@@ -1,7 +1,7 @@
 const STYLE = `
   body { margin: 0; }
-  main { display: flex; gap: 32px; width: max-content; padding: 40px; background: #D3E5FF; }
-  img { padding: 14px 0; border: 2px solid #B4CDEE; border-radius: 28px; background: white; }
+  main { display: flex; gap: 28px; width: max-content; padding: 48px; background: #D3E5FF; }
+  img { padding-top: 12px; border: 7px solid #0D1B2A; border-radius: 34px; background: white; }
 `;
 
 /** Returns an HTML page whose `main` element shows the PNG `screenshots` side by side, each `imageWidth` wide. */
