@@ -6,7 +6,7 @@ import {Avatar} from './Avatar';
 
 /** The top of a card about one person. In a compact layout the texts move below the avatar and `trailing`. */
 export function PersonHeading({name, subtitle, trailing, children, ...viewProps}) {
-  const {isCompact} = useTheme();
+  const isStacked = useTheme().isCompact && Boolean(trailing);
   const texts = (
     <TitleBlock title={name} subtitle={subtitle}>
       {children}
@@ -17,10 +17,10 @@ export function PersonHeading({name, subtitle, trailing, children, ...viewProps}
     <Column gap="sm" {...viewProps}>
       <Row justify="space-between">
         <Avatar name={name} />
-        {!isCompact && texts}
+        {!isStacked && texts}
         {trailing}
       </Row>
-      {isCompact && <Row>{texts}</Row>}
+      {isStacked && <Row>{texts}</Row>}
     </Column>
   );
 }

@@ -65,7 +65,7 @@ export const FacetRatingCard = memo(function FacetRatingCard({
           onChangeText={newNote => onChange(facet.id, {note: newNote})}
         />
       )}
-      <Row justify={isNoteVisible ? 'flex-end' : 'space-between'} style={styles.links}>
+      <Row justify={isNoteVisible ? 'flex-end' : 'space-between'} isWrapping style={styles.links}>
         {!isNoteVisible && (
           <LinkButton
             icon="note-plus-outline"
