@@ -28,6 +28,9 @@ describeVariants(() => {
     await phone.captureState('ranking', 'results.ranking.emptyTitle');
     await phone.pressButtons('common.back', /^Ana Ribeiro/);
     await phone.captureState('history', 'results.history.emptyTitle');
+    await phone.goBack();
+    await phone.openTab('common.kinds.candidate');
+    await phone.captureState('candidates');
   });
 
   test('sharing without records', async ({launchApp}) => {
@@ -46,6 +49,27 @@ describeVariants(() => {
     const phone = await launchAppAs('evaluator', {hasSampleData: false});
     await phone.pressButtons('sync.submit.title');
     await phone.captureState('submit', 'sync.submit.emptyTitle');
+
+    await phone.pressButtons(
+      'common.back',
+      /^Northside Stores/,
+      'account.switch.title',
+      'account.create.title',
+    );
+    await phone.fillField('account.workspaceName', 'Hiring panel');
+    await phone.pressButtons('account.create.action');
+    await phone.waitForToastEnd('account.create.done');
+    await phone.pressButtons('common.back', 'report.title');
+    await phone.captureState('report-overview', 'report.overview.emptyTitle');
+    await phone.openTab('report.people.title');
+    await phone.captureState('report-people', 'report.overview.emptyTitle');
+    await phone.pressButtons('report.people.unevaluated');
+    await phone.captureState('report-unevaluated');
+    await phone.pressButtons('common.back', 'sync.publish.title');
+    await phone.openTab('sync.collections.people');
+    await phone.captureState('publish-people');
+    await phone.pressButtons('common.back', 'sync.pull.title');
+    await phone.captureState('pull', 'sync.pull.nothingPublished');
   });
 
   test('all positions deleted', async ({launchApp}) => {

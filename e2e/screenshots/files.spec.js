@@ -6,7 +6,10 @@ function createJsonFile(name, content) {
   return {name, mimeType: 'application/json', buffer: Buffer.from(JSON.stringify(content))};
 }
 
-/** Returns a backup with another author, other ids for the same people, and profiles without their last facet. */
+/**
+ * Returns a backup with other ids for the same people, profiles without their last facet, and another author name
+ * of equal length, because the original may be at the limit.
+ */
 function createColleagueBackup(backupText) {
   const backup = JSON.parse(backupText.replaceAll('"sample-', '"colleague-').replaceAll('Marta', 'Clara'));
   const positions = backup.positions.map(position => ({...position, profile: position.profile.slice(0, -1)}));

@@ -47,6 +47,7 @@ describeVariants(() => {
     await phone.pressButtons('results.history.newEvaluation');
     await phone.captureState('rating-unprofiled', 'evaluator.rating.noProfileTitle');
     await phone.pressButtons('common.back', 'common.back');
-    await phone.captureState('people-unprofiled');
+    await phone.openTab('common.tabs.Profiler');
+    await phone.captureState('profile-missing');
   });
 });
