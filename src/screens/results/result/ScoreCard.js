@@ -26,7 +26,7 @@ function getChangeColor(scoreChange) {
 export function ScoreCard({evaluation, insights: {change, ranking, employeeAverage}}) {
   const {t} = useTranslation();
   const {formatDate, formatScore, formatScoreChange} = useFormatters();
-  const {isCompact} = useTheme();
+  const {isSingleColumn} = useTheme();
   const status = useSelector(state => selectEvaluationStatus(state, evaluation));
   const hasRank = ranking !== null && ranking.personCount > 1;
 
@@ -43,7 +43,7 @@ export function ScoreCard({evaluation, insights: {change, ranking, employeeAvera
         <StatusChip status={status} />
       </Row>
       <ScoreGauge score={evaluation.score} />
-      <Row gap="none" align="flex-start" style={isCompact && styles.compactStatistics}>
+      <Row gap="none" align="flex-start" style={isSingleColumn && styles.wideStatistics}>
         {change && (
           <Statistic
             valueText={formatScoreChange(change.scoreChange)}
@@ -67,6 +67,6 @@ export function ScoreCard({evaluation, insights: {change, ranking, employeeAvera
 
 const styles = StyleSheet.create({
   details: {flex: 1},
-  // Three labels need the card's padding too on a narrow screen.
-  compactStatistics: {marginHorizontal: -SPACING.md},
+  // Three labels need the card's padding too with large text on a narrow screen.
+  wideStatistics: {marginHorizontal: -SPACING.md},
 });
