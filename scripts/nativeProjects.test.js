@@ -2,7 +2,7 @@
 const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
-const {before, describe, test} = require('node:test');
+const {before, describe, it} = require('node:test');
 const {packages, version} = require('../package-lock.json');
 const {runReactNative} = require('./runReactNative');
 

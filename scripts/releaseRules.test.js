@@ -1,5 +1,5 @@
 const assert = require('node:assert/strict');
-const {describe, test} = require('node:test');
+const {describe, it} = require('node:test');
 const {findDevelopmentModules, findSettingProblems} = require('./releaseRules');
 
 describe('findSettingProblems', () => {
