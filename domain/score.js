@@ -67,7 +67,8 @@ function findRating(ratings, facetId, expectedIndex) {
 export function joinRatings(profile, ratings) {
   return profile.map((profileEntry, index) => {
     const rating = findRating(ratings, profileEntry.facetId, index);
-    return {...profileEntry, value: rating?.value ?? null, note: rating?.note ?? ''};
+    // Every submit and export runs this, and V8 is much slower at a spread that is followed by new keys.
+    return Object.assign({}, profileEntry, {value: rating?.value ?? null, note: rating?.note ?? ''});
   });
 }
 

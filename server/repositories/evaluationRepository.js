@@ -1,15 +1,17 @@
 import {convertToTenths} from '@facetwise/domain/score.js';
 import {hash} from 'node:crypto';
+import {batchCalls} from './batchCalls.js';
 import {getFilterValues, IS_COUNTED, MATCHES_FILTERS, NEWEST_FIRST} from './evaluationFilters.js';
 
-const INSERT_EVALUATION = `
-  INSERT INTO evaluations (
-    workspace_id, evaluator_id, id, person_id, person_name, person_kind, position_id, position_title,
-    period_label, date, created_at, score_tenths, comment, facet_ids, facet_names, weights, rating_values,
-    notes, subtotal_key
-  )
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
-  ON CONFLICT (workspace_id, id) DO NOTHING`;
+const SUBMITTED_COLUMNS = `
+  workspace_id, evaluator_id, id, person_id, person_name, person_kind, position_id, position_title, period_label,
+  date, created_at, score_tenths, comment, facet_ids, facet_names, weights, rating_values, notes, subtotal_key`;
+
+const INSERT_EVALUATIONS = `
+  INSERT INTO evaluations (${SUBMITTED_COLUMNS})
+  SELECT ${SUBMITTED_COLUMNS} FROM jsonb_populate_recordset(NULL::evaluations, $1)
+  ON CONFLICT (workspace_id, id) DO NOTHING
+  RETURNING workspace_id, id, person_id`;
 
 const SELECT_EVALUATIONS = `
   SELECT evaluations.*, person.external_id, person.team,
@@ -22,7 +24,38 @@ const SELECT_EVALUATIONS = `
 
 function calculateSubtotalKey({positionId, positionTitle, profileSnapshot}) {
   const facets = profileSnapshot.map(({facetId, facetName}) => [facetId, facetName]);
-  return hash('sha256', JSON.stringify([positionId, positionTitle, facets]), 'buffer');
+  // PostgreSQL's text format for bytea.
+  return `\\x${hash('sha256', JSON.stringify([positionId, positionTitle, facets]))}`;
+}
+
+function createRow(workspaceId, evaluatorId, evaluation) {
+  const {profileSnapshot, ratings} = evaluation;
+  return {
+    workspace_id: workspaceId,
+    evaluator_id: evaluatorId,
+    id: evaluation.id,
+    person_id: evaluation.personId,
+    person_name: evaluation.personName,
+    person_kind: evaluation.personKind,
+    position_id: evaluation.positionId,
+    position_title: evaluation.positionTitle,
+    period_label: evaluation.periodLabel,
+    date: evaluation.date,
+    created_at: evaluation.createdAt,
+    score_tenths: convertToTenths(evaluation.score),
+    comment: evaluation.comment,
+    facet_ids: profileSnapshot.map(({facetId}) => facetId),
+    facet_names: profileSnapshot.map(({facetName}) => facetName),
+    weights: profileSnapshot.map(({weight}) => weight),
+    rating_values: ratings.map(({value}) => value),
+    notes: ratings.map(({note}) => note),
+    subtotal_key: calculateSubtotalKey(evaluation),
+  };
+}
+
+/** Includes person_id because a row for an erased person is skipped, and a later row with its id is not. */
+function getRowKey(row) {
+  return `${row.workspace_id}:${row.id}:${row.person_id}`;
 }
 
 function convertRow(row) {
@@ -62,6 +95,15 @@ function convertRow(row) {
 }
 
 export function createEvaluationRepository({query, queryRows}) {
+  const insertRow = batchCalls(async rows => {
+    const insertedRows = await queryRows({name: 'insert-evaluations', text: INSERT_EVALUATIONS}, [
+      JSON.stringify(rows),
+    ]);
+    const insertedKeys = new Set(insertedRows.map(getRowKey));
+    // Of two rows with one key the first is inserted, and `delete` returns true only for that one.
+    return rows.map(row => insertedKeys.delete(getRowKey(row)));
+  });
+
   async function selectEvaluations(clauses, values) {
     const rows = await queryRows(`${SELECT_EVALUATIONS} ${clauses}`, values);
     return rows.map(convertRow);
@@ -72,30 +114,8 @@ export function createEvaluationRepository({query, queryRows}) {
      * Returns false, and stores nothing, if the id is already used or the person was erased. The `ratings` of
      * `evaluation` are in the order of its `profileSnapshot`.
      */
-    async insertEvaluation(workspaceId, evaluatorId, evaluation) {
-      const {profileSnapshot, ratings} = evaluation;
-      const {rowCount} = await query({name: 'insert-evaluation', text: INSERT_EVALUATION}, [
-        workspaceId,
-        evaluatorId,
-        evaluation.id,
-        evaluation.personId,
-        evaluation.personName,
-        evaluation.personKind,
-        evaluation.positionId,
-        evaluation.positionTitle,
-        evaluation.periodLabel,
-        evaluation.date,
-        new Date(evaluation.createdAt),
-        convertToTenths(evaluation.score),
-        evaluation.comment,
-        profileSnapshot.map(({facetId}) => facetId),
-        profileSnapshot.map(({facetName}) => facetName),
-        profileSnapshot.map(({weight}) => weight),
-        ratings.map(({value}) => value),
-        ratings.map(({note}) => note),
-        calculateSubtotalKey(evaluation),
-      ]);
-      return rowCount === 1;
+    insertEvaluation(workspaceId, evaluatorId, evaluation) {
+      return insertRow(createRow(workspaceId, evaluatorId, evaluation));
     },
 
     async findEvaluation(workspaceId, evaluationId) {

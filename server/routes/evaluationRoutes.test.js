@@ -16,6 +16,7 @@ const [TEAMWORK_FACET] = buildSubmission().profileSnapshot;
 
 const INVALID_FIELDS = [
   ['a wrong score', {score: 76.1}, /score must be 76 for these ratings, received 76.1/],
+  ['a createdAt after 9999 in UTC', {createdAt: '9999-12-31T23:00:00-05:00'}, /createdAt/],
   ['30 February', {date: '2026-02-30'}, /body\/date/],
   ['a createdAt with no UTC offset', {createdAt: '2026-12-14T12:00:00'}, /body\/createdAt/],
   ['a NUL character', {personName: 'Ana\0'}, /personName must not contain NUL/],

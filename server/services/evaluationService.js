@@ -1,3 +1,4 @@
+import {isTimestamp} from '@facetwise/domain/dates.js';
 import {calculateScore, joinRatings} from '@facetwise/domain/score.js';
 import {ApiError} from '../errors.js';
 import {assertWorkspaceFound} from './permissions.js';
@@ -24,9 +25,18 @@ function normalizeSubmission(submission) {
       `score must be ${expectedScore} for these ratings, received ${score}`,
     );
   }
+  // A value that PostgreSQL cannot parse would fail the other submissions of the same INSERT too.
+  const createdAt = new Date(submission.createdAt).toISOString();
+  if (!isTimestamp(createdAt)) {
+    throw new ApiError(
+      'invalid_input',
+      `createdAt must be in the years 1000 to 9999 in UTC, received ${createdAt}`,
+    );
+  }
+
   return {
     ...submission,
-    createdAt: new Date(submission.createdAt).toISOString(),
+    createdAt,
     comment: submission.comment ?? '',
     ratings: weightedRatings.map(({facetId, value, note}) => ({facetId, value, note})),
   };
