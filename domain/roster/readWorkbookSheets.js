@@ -1,9 +1,7 @@
 import {read} from '@e965/xlsx';
-import {unzipSync, zipSync} from 'fflate/browser';
 import {FileError} from '../files/FileError.js';
-import {BYTES_PER_MEGABYTE} from '../limits.js';
+import {decompressArchive} from './decompressArchive.js';
 
-const MAX_UNCOMPRESSED_MEGABYTES = 100;
 // A stray value in Excel's last column would otherwise pad its row to 16,384 cells.
 const MAX_COLUMN_COUNT = 500;
 
@@ -31,20 +29,6 @@ function readRows(sheet) {
     }
   }
   return rows;
-}
-
-/** Returns the archive without compression. SheetJS's own decompressor never returns on some damaged input. */
-function decompressArchive(bytes) {
-  let totalByteCount = 0;
-  function acceptEntry({originalSize}) {
-    totalByteCount += originalSize;
-    if (totalByteCount > MAX_UNCOMPRESSED_MEGABYTES * BYTES_PER_MEGABYTE) {
-      const message = `workbook expands to over ${MAX_UNCOMPRESSED_MEGABYTES} MB`;
-      throw new FileError('workbookTooLarge', message, {limit: MAX_UNCOMPRESSED_MEGABYTES});
-    }
-    return true;
-  }
-  return zipSync(unzipSync(bytes, {filter: acceptEntry}), {level: 0});
 }
 
 function readWorkbook(bytes) {
