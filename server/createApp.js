@@ -18,6 +18,14 @@ import {createServices} from './services/createServices.js';
 
 const REQUEST_TIMEOUT_MS = 120000;
 
+// The API serves no page, so its content security policy allows nothing.
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {'default-src': ["'none'"], 'frame-ancestors': ["'none'"]},
+  },
+};
+
 const ROUTE_PLUGINS = [
   registerHealthRoutes,
   registerAuthRoutes,
@@ -59,7 +67,7 @@ export function createApp({logger = false, trustProxy = false, extendApp, ...dep
   app.addHook('onRequest', disableCaching);
   addBodyParser(app);
 
-  app.register(helmet);
+  app.register(helmet, HELMET_OPTIONS);
   extendApp?.(app);
   app.register(async api => {
     addAccessControl(api, services);
