@@ -1,6 +1,7 @@
 import {createDevApi} from '../../../dev/api/createDevApi';
 import {TEST_LOGINS} from '../../../dev/api/testLogins';
 import {buildStandards} from '../../../server/testing/builders';
+import {buildConnection} from '../reducerTesting';
 
 /**
  * Registers the Jest hooks that give each test the real routes on empty in-memory repositories, with the two test
@@ -31,14 +32,7 @@ export function setUpTestApi() {
     /** Returns the stored `connection` of a phone that has joined the workspace with the login of `role`. */
     buildConnection: role => ({
       account: api.accounts[role],
-      workspace: {
-        ...api.workspace,
-        role,
-        currentPeriodLabel: null,
-        lastPullAt: null,
-        lastCheckedAt: null,
-        isDeletionRequested: false,
-      },
+      workspace: {...buildConnection(role).workspace, ...api.workspace, role},
       lastPullResult: null,
     }),
   };

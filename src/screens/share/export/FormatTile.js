@@ -1,10 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/cards/Card';
-import {IconDisc} from '../../../components/cards/IconDisc';
-import {Row} from '../../../components/layout/Row';
-import {AppText} from '../../../components/text/AppText';
-import {Caption} from '../../../components/text/Caption';
+import {ActionTile} from '../../../components/cards/ActionTile';
 import {Icon} from '../../../components/text/Icon';
 
 const DISC_PROPS = {
@@ -17,26 +12,18 @@ export function FormatTile({fileFormat, isSelected, onPress}) {
   const title = fileFormat.toUpperCase();
   const description = t(`files.format.${fileFormat}`);
   return (
-    <Card
+    <ActionTile
+      {...DISC_PROPS[fileFormat]}
       role="radio"
       label={`${title}, ${description}`}
       aria-checked={isSelected}
+      title={title}
+      description={description}
+      indicator={
+        isSelected ? <Icon name="check-circle" color="primaryText" /> : <Icon name="circle-outline" />
+      }
       isSelected={isSelected}
       onPress={onPress}
-      style={styles.tile}
-    >
-      <Row align="flex-start" justify="space-between">
-        <IconDisc {...DISC_PROPS[fileFormat]} />
-        {isSelected ? <Icon name="check-circle" color="primaryText" /> : <Icon name="circle-outline" />}
-      </Row>
-      <View>
-        <AppText variant="heading">{title}</AppText>
-        <Caption>{description}</Caption>
-      </View>
-    </Card>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tile: {flex: 1},
-});
