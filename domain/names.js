@@ -34,6 +34,11 @@ export function filterByQuery(items, query, getText) {
   return queryKey === '' ? items : items.filter(item => getSearchKey(getText(item)).includes(queryKey));
 }
 
+/** Returns the name shown for an account or member. A new account's `displayName` is empty. */
+export function getMemberName({displayName, email}) {
+  return displayName || email;
+}
+
 export function compareNames(firstName, secondName) {
   return nameCollator.compare(firstName, secondName);
 }

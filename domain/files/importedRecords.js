@@ -1,11 +1,12 @@
 // How an import creates and changes positions, facets and people.
 import {MAX_PERSON_COUNT} from '../limits.js';
 import {getLiveRecords} from '../records.js';
+import {isStandard} from '../standards/standardItems.js';
 
 /** Returns `fileRecord` as a local record. A standard's title was never translated, so it is not `seeded`. */
 export function convertToLocalRecord(fileRecord) {
   const record = {...fileRecord, origin: 'local', hasUnpublishedChanges: false};
-  return fileRecord.seeded && fileRecord.origin === 'standard' ? {...record, seeded: false} : record;
+  return fileRecord.seeded && isStandard(fileRecord) ? {...record, seeded: false} : record;
 }
 
 /**
@@ -20,7 +21,7 @@ export function createImportedRecord(fileRecord, deletedRecord) {
 }
 
 export function createUpdatedRecord(localRecord, changes) {
-  return {...localRecord, ...changes, hasUnpublishedChanges: localRecord.origin === 'standard'};
+  return {...localRecord, ...changes, hasUnpublishedChanges: isStandard(localRecord)};
 }
 
 export function exceedsPersonLimit(peopleById, addedPersonCount) {

@@ -1,5 +1,6 @@
 import {indexById} from '../collections.js';
 import {isProfiled} from '../records.js';
+import {createPersonTombstone} from '../standards/standardItems.js';
 import {convertToLocalRecord} from './importedRecords.js';
 
 function isUntouchedSeed(position) {
@@ -24,7 +25,7 @@ export function planRestore(backup, phone) {
     facets: backup.facets.map(convertToLocalRecord),
     positions: backup.positions.map(convertToLocalRecord),
     people: backup.people.map(person =>
-      person.deleted ? {id: person.id, deleted: true} : convertToLocalRecord(person),
+      person.deleted ? createPersonTombstone(person) : convertToLocalRecord(person),
     ),
     evaluations: backup.evaluations,
     settings: {

@@ -1,3 +1,5 @@
+import {createPersonTombstone} from '@facetwise/domain/standards/standardItems.js';
+
 const IS_CHANGED_SINCE = "workspace_id = $1 AND changed_at > coalesce($2::timestamptz, '-infinity')";
 
 const UPSERT_POSITIONS = `
@@ -53,7 +55,7 @@ export function createStandardsRepository({query, queryRows}) {
          FROM standard_people WHERE ${IS_CHANGED_SINCE} ORDER BY id`,
         [workspaceId, since],
       );
-      return people.map(person => (person.deleted ? {id: person.id, deleted: true} : person));
+      return people.map(person => (person.deleted ? createPersonTombstone(person) : person));
     },
 
     async saveStandards(workspaceId, {positions, facets, people}, changedAt) {

@@ -1,6 +1,7 @@
+import {createPersonTombstone} from '@facetwise/domain/standards/standardItems.js';
 import {ApiError} from '../errors.js';
 import {changeWorkspace} from './permissions.js';
-import {createTombstone, writeStandards} from './standardsService.js';
+import {writeStandards} from './standardsService.js';
 
 export function createCorrectionService({repositories}) {
   return {
@@ -29,7 +30,7 @@ export function createCorrectionService({repositories}) {
         }
         await transaction.erasures.eraseEvaluations(workspace.id, personId);
         if (isPublished) {
-          await writeStandards(transaction, workspace, {people: [createTombstone(personId)]});
+          await writeStandards(transaction, workspace, {people: [createPersonTombstone({id: personId})]});
         }
       });
     },

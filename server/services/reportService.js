@@ -1,5 +1,5 @@
 import {groupBy, sumBy} from '@facetwise/domain/collections.js';
-import {compareNames} from '@facetwise/domain/names.js';
+import {compareNames, getMemberName} from '@facetwise/domain/names.js';
 import {calibrateEvaluators, describePosition} from '@facetwise/domain/personResults.js';
 import {divideToOneDecimal} from '@facetwise/domain/score.js';
 import {summarizePositions} from '@facetwise/domain/summary.js';
@@ -85,9 +85,7 @@ export function createReportService({repositories}) {
               estimate: calibration.get(member.userId),
             }),
           )
-          .sort((first, second) =>
-            compareNames(first.displayName || first.email, second.displayName || second.email),
-          );
+          .sort((first, second) => compareNames(getMemberName(first), getMemberName(second)));
       });
     },
   };

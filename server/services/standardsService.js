@@ -1,9 +1,6 @@
+import {createPersonTombstone} from '@facetwise/domain/standards/standardItems.js';
 import {assertWorkspaceFound, changeWorkspace} from './permissions.js';
 import {assertPublishable} from './standardsValidation.js';
-
-export function createTombstone(personId) {
-  return {id: personId, deleted: true};
-}
 
 /** Reads the standards that changed after the Date `since`, or all of them. */
 async function readStandards({standards}, workspaceId, since) {
@@ -51,7 +48,7 @@ export function createStandardsService({repositories}) {
           // An erased person is stored as a new tombstone, which the publisher's next pull receives.
           people: people.map(person =>
             person.deleted || erasedPersonIds.has(person.id)
-              ? createTombstone(person.id)
+              ? createPersonTombstone(person)
               : {externalId: null, team: null, ...person},
           ),
         };

@@ -1,12 +1,13 @@
 // The rows of the Summary report's bar charts, for the screen and for the PDF.
 import {translateFacetName} from '@facetwise/domain/catalog/translateRecords.js';
+import {isStandard} from '@facetwise/domain/standards/standardItems.js';
 
 export const SUMMARY_STATUSES = ['draft', 'complete', 'submitted'];
 
 /** Returns one `{label, detail, valueText, percentage, facetBars}` per position of `summary`. */
 export function createPositionBars(summary, {i18n: {t, language}, formatters: {formatScore}}) {
   // A local position can have the title of a standard one.
-  const hasStandard = summary.positions.some(position => position.origin === 'standard');
+  const hasStandard = summary.positions.some(isStandard);
 
   return summary.positions.map(({title, origin, evaluationCount, averageScore, facets}) => ({
     label: hasStandard && origin === 'local' ? t('report.localTitle', {title}) : title,

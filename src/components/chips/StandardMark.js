@@ -1,3 +1,4 @@
+import {isStandard} from '@facetwise/domain/standards/standardItems.js';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Row} from '../layout/Row';
@@ -7,7 +8,7 @@ import {Icon} from '../text/Icon';
 /** A line that marks a position, facet or person as a standard. Renders nothing for a local `record`. */
 export function StandardMark({record}) {
   const {t} = useTranslation();
-  if (record.origin !== 'standard') {
+  if (!isStandard(record)) {
     return null;
   }
   const {icon, label} = record.hasUnpublishedChanges

@@ -4,6 +4,7 @@ import {normalizeName} from '@facetwise/domain/names.js';
 import {createPerson, isLive, isProfiled} from '@facetwise/domain/records.js';
 import {createValidator} from '@facetwise/domain/schemas/createValidator.js';
 import {personSchema} from '@facetwise/domain/schemas/phoneRecords.js';
+import {createPersonTombstone, isStandard} from '@facetwise/domain/standards/standardItems.js';
 import {createSlice, original} from '@reduxjs/toolkit';
 import {INITIAL_STATE} from '../initialState';
 import {selectHasPendingEvaluation, selectPersonEvaluations} from '../selectors/evaluationSelectors';
@@ -36,8 +37,9 @@ function correctPersonKind(state, personId, kind) {
   }
 }
 
-function createTombstone({id, origin}) {
-  return origin === 'standard' ? {id, deleted: true, hasUnpublishedChanges: true} : {id, deleted: true};
+function createDeletedPerson(person) {
+  const tombstone = createPersonTombstone(person);
+  return isStandard(person) ? {...tombstone, hasUnpublishedChanges: true} : tombstone;
 }
 
 export const peopleSlice = createSlice({
@@ -94,7 +96,7 @@ export const peopleSlice = createSlice({
       for (const evaluation of selectPersonEvaluations(original(state), id)) {
         delete state.evaluations[evaluation.id];
       }
-      state.people[id] = createTombstone(state.people[id]);
+      state.people[id] = createDeletedPerson(state.people[id]);
     },
   },
 });

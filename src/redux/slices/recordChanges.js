@@ -1,3 +1,4 @@
+import {isStandard} from '@facetwise/domain/standards/standardItems.js';
 import {createId} from '../../services/createId';
 
 /** `prepare` callback that adds a new `id`, unless `fields` has one, and the current `timestamp`. */
@@ -11,6 +12,6 @@ export function applyRecordChanges(record, changes) {
     name => JSON.stringify(record[name]) !== JSON.stringify(changes[name]),
   );
   if (isChanged) {
-    Object.assign(record, changes, {hasUnpublishedChanges: record.origin === 'standard'});
+    Object.assign(record, changes, {hasUnpublishedChanges: isStandard(record)});
   }
 }

@@ -1,3 +1,4 @@
+import {getMemberName} from '@facetwise/domain/names.js';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/cards/Card';
 import {PersonHeading} from '../../../components/cards/PersonHeading';
@@ -12,7 +13,7 @@ import {CalibrationNotice} from './CalibrationNotice';
 export function EvaluatorCard({evaluator}) {
   const {t} = useTranslation();
   const {formatCount} = useFormatters();
-  const name = evaluator.displayName || evaluator.email;
+  const name = getMemberName(evaluator);
   return (
     <Card>
       <PersonHeading

@@ -1,5 +1,5 @@
 import {compareStrings} from '@facetwise/domain/collections.js';
-import {compareNames} from '@facetwise/domain/names.js';
+import {compareNames, getMemberName} from '@facetwise/domain/names.js';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {RowMenuButton} from '../../../components/buttons/RowMenuButton';
@@ -25,7 +25,7 @@ function createMemberItems(members, account) {
   return members
     .map(member => ({
       ...member,
-      name: member.displayName || member.email,
+      name: getMemberName(member),
       isCurrentUser: member.userId === account.userId,
     }))
     .sort(

@@ -1,3 +1,4 @@
+import {getMemberName} from '@facetwise/domain/names.js';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -18,7 +19,7 @@ export function AccountSection() {
   if (needsSignIn) {
     return null;
   }
-  const name = account.displayName || account.email;
+  const name = getMemberName(account);
   return (
     <Column>
       <SectionHeader title={t('account.title')} />
